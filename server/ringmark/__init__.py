@@ -1,0 +1,1 @@
+"""Ringmark's subscription server."""

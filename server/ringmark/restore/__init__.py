@@ -1,0 +1,1 @@
+"""Restoring a subscription on another install with a mailed code."""

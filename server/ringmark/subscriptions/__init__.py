@@ -1,0 +1,1 @@
+"""Subscription records, their synchronisation with the stores, and entitlements."""
