@@ -1,0 +1,18 @@
+/** A position in degrees. `lat` is in [-90, 90] and `lng` in [-180, 180]. */
+export interface LatLng {
+  readonly lat: number;
+  readonly lng: number;
+}
+
+export const MAX_LATITUDE = 90;
+export const MAX_LONGITUDE = 180;
+
+/** Wraps `lng` into [-180, 180]. A value already in range is unchanged. */
+export function normalizeLongitude(lng: number): number {
+  if (Math.abs(lng) <= MAX_LONGITUDE) return lng;
+  return lng - 360 * Math.round(lng / 360);
+}
+
+export function isSamePosition(first: LatLng, second: LatLng): boolean {
+  return first.lat === second.lat && first.lng === second.lng;
+}

@@ -1,0 +1,38 @@
+export const mapText = {
+  'item.circle': 'Circle',
+  'item.marker': 'Marker',
+  'item.circleCount': { one: '1 circle', other: '{count} circles' },
+  'item.markerCount': { one: '1 marker', other: '{count} markers' },
+  'item.countPair': '{circles} and {markers}',
+  'item.insideCount': {
+    one: '1 marker inside',
+    other: '{count} markers inside',
+  },
+
+  'swatch.group': 'Colour',
+  'swatch.red': 'Red',
+  'swatch.orange': 'Orange',
+  'swatch.yellow': 'Yellow',
+  'swatch.lime': 'Lime',
+  'swatch.green': 'Green',
+  'swatch.teal': 'Teal',
+  'swatch.sky': 'Sky',
+  'swatch.blue': 'Blue',
+  'swatch.purple': 'Purple',
+  'swatch.pink': 'Pink',
+  'swatch.brown': 'Brown',
+  'swatch.black': 'Black',
+
+  'radius.label': 'Radius',
+  'radius.unit': 'Unit',
+  'radius.area': 'Area {area} {unit}',
+  'radius.error.empty': 'Enter a radius.',
+  'radius.error.notNumber': 'Enter the radius as a number, such as 5.',
+  'radius.error.negative': "A radius can't be negative.",
+  'radius.error.zero': 'Enter a radius greater than 0.',
+  'radius.error.tooLarge': 'The largest radius is {max} {unit}.',
+  'radius.error.tooPrecise': 'Use at most {count} decimals.',
+
+  'map.name': 'Map',
+  'map.cluster': { one: '1 item', other: '{count} items' },
+} as const;

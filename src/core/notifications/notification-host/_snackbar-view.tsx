@@ -1,0 +1,64 @@
+import type { ReactNode } from 'react';
+import { Snackbar } from 'react-native-paper';
+import { useStore } from 'zustand';
+
+import { useAnnouncement } from '@/core/accessibility/use-announcement';
+import { AppText } from '@/core/components/app-text';
+import { useCoreServices } from '@/core/context/core-context';
+import { createStyles } from '@/core/theme/create-styles';
+
+export function SnackbarView({
+  bottomOffset,
+}: {
+  readonly bottomOffset: number;
+}): ReactNode {
+  const { notificationStore, translate: t } = useCoreServices();
+  const styles = useStyles();
+  const snackbar = useStore(notificationStore, (state) => state.snackbar);
+  const text = snackbar && t(snackbar.message);
+  useAnnouncement(text);
+  if (!snackbar) return null;
+
+  const { action } = snackbar;
+  return (
+    <Snackbar
+      visible
+      // The store owns the timeout, so that it spans screen changes.
+      duration={Infinity}
+      onDismiss={() => {
+        // Paper calls this after the action, which may show a new snackbar.
+        const state = notificationStore.getState();
+        if (state.snackbar === snackbar) state.dismissSnackbar();
+      }}
+      action={
+        action && {
+          label: t(action.labelKey),
+          accessibilityLabel: t(action.labelKey),
+          labelStyle: styles.actionLabel,
+          contentStyle: styles.action,
+          onPress: action.onPress,
+        }
+      }
+      wrapperStyle={[styles.wrapper, { bottom: bottomOffset }]}
+      style={styles.snackbar}
+    >
+      <AppText color="onInverseSurface">{text}</AppText>
+    </Snackbar>
+  );
+}
+
+const useStyles = createStyles(({ radii, spacing, sizes, typography }) => ({
+  wrapper: {
+    alignItems: 'center',
+    paddingBottom: 0,
+    paddingHorizontal: spacing.lg,
+  },
+  snackbar: {
+    width: '100%',
+    maxWidth: sizes.sidePanel,
+    marginHorizontal: 0,
+    borderRadius: radii.card,
+  },
+  action: { minHeight: sizes.touchTarget },
+  actionLabel: typography.button,
+}));

@@ -1,0 +1,67 @@
+import { useColorScheme } from 'react-native';
+
+import { darkPalette, lightPalette, type Palette } from './palette';
+import { typography } from './typography';
+
+const tokens = {
+  typography,
+  spacing: { xxs: 2, xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 },
+  radii: { small: 8, field: 12, card: 16, control: 18, sheet: 28, full: 999 },
+  sizes: {
+    hairline: 1,
+    border: 2,
+    iconSmall: 16,
+    icon: 20,
+    iconLarge: 24,
+    badgeSmall: 32,
+    badge: 40,
+    badgeLarge: 64,
+    swatch: 34,
+    touchTarget: 44,
+    control: 48,
+    button: 54,
+    row: 56,
+    adBanner: 64,
+    sidePanel: 400,
+    /** The widest that a full page's content gets. */
+    pageContent: 640,
+    /** The window width from which sheets become a side panel. */
+    tabletBreakpoint: 700,
+  },
+  opacities: {
+    pressed: 0.6,
+    disabled: 0.4,
+    tint: 0.16,
+    blurredOverlay: 0.84,
+    solidOverlay: 0.96,
+  },
+  shadows: {
+    raised: '0px 1px 3px rgba(20, 22, 28, 0.16)',
+    floating:
+      '0px 1px 3px rgba(20, 22, 28, 0.1), 0px 8px 24px rgba(20, 22, 28, 0.12)',
+  },
+  durations: { fade: 180, camera: 350 },
+  blurIntensity: 40,
+  /** Caps text scaling in chrome whose size is fixed, such as map labels. */
+  maxChromeFontScale: 1.4,
+} as const;
+
+export type Theme = typeof tokens & {
+  readonly isDark: boolean;
+  readonly colors: Palette;
+};
+
+export const lightTheme: Theme = {
+  ...tokens,
+  isDark: false,
+  colors: lightPalette,
+};
+export const darkTheme: Theme = {
+  ...tokens,
+  isDark: true,
+  colors: darkPalette,
+};
+
+export function useTheme(): Theme {
+  return useColorScheme() === 'dark' ? darkTheme : lightTheme;
+}
