@@ -1,0 +1,23 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import type { LatLng } from '@/core/geo/lat-lng';
+
+import type { Circle } from '../../domain/models/map-item';
+
+/** What the open sheet or gesture adds to the map. None of it is stored. */
+export interface OverlayState {
+  readonly selectedId?: string;
+  /** Drawn instead of the saved circle with the same id, if there is one. */
+  readonly draftCircle?: Circle;
+  /** The outline of the area common to several circles. */
+  readonly highlightedOutline?: readonly LatLng[];
+  readonly liftedMarkerId?: string;
+  /** The item whose delete confirmation is open. */
+  readonly deletingId?: string;
+}
+
+export type OverlayStore = StoreApi<OverlayState>;
+
+export function createOverlayStore(): OverlayStore {
+  return createStore<OverlayState>(() => ({}));
+}
