@@ -4,7 +4,8 @@ import smtplib
 import ssl
 from typing import Protocol
 
-from flask_mail import Connection, Mail, Message
+from flask import current_app
+from flask_mail import Connection, Message
 
 from ringmark.settings import SmtpSettings
 
@@ -24,7 +25,7 @@ class VerifiedConnection(Connection):
     """Adds a timeout and certificate verification, for which Flask-Mail has no setting."""
 
     def __init__(self, settings: SmtpSettings) -> None:
-        super().__init__(Mail())
+        super().__init__(current_app.extensions["mail"])
         self._settings = settings
 
     def configure_host(self) -> smtplib.SMTP:

@@ -25,9 +25,10 @@ def configure_openapi(app: APIFlask) -> None:
     app.spec_processor(complete_document)
 
 
-def describe_content(description: str, media_type: str) -> dict[str, Any]:
-    """Document a response that is not JSON."""
-    return {"description": description, "content": {media_type: {}}}
+def describe_content(description: str, media_type: str, schema_name: str | None = None) -> Any:
+    """Document a success response that `blueprint.output` does not cover."""
+    media = {"schema": {"$ref": f"#/components/schemas/{schema_name}"}} if schema_name else {}
+    return {"description": description, "content": {media_type: media}}
 
 
 def complete_document(document: Any) -> Any:

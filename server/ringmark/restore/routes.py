@@ -7,6 +7,7 @@ from apiflask import APIBlueprint
 from pydantic import Field, model_validator
 
 from ringmark.api.errors import ApiError, ErrorCode
+from ringmark.api.openapi import describe_content
 from ringmark.api.schemas import ApiModel, Email, InstallId
 from ringmark.database import begin_write
 from ringmark.rate_limits import limit_api_rate
@@ -52,12 +53,11 @@ class RestoreRequest(ApiModel):
 @blueprint.doc(
     operation_id="restoreSubscription",
     responses={
-        202: {
-            "description": "A code was requested. The status is `none` for every e-mail",
-            "content": {
-                "application/json": {"schema": {"$ref": "#/components/schemas/Entitlement"}}
-            },
-        },
+        202: describe_content(
+            "A code was requested. The status is `none` for every e-mail",
+            "application/json",
+            "Entitlement",
+        ),
         403: "`invalid_restore_code`: wrong, expired, used, or out of attempts",
         429: "`rate_limited`: per client address, or the e-mail's daily cap on codes",
     },

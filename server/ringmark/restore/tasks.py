@@ -13,7 +13,7 @@ from ringmark.subscriptions.entitlements import has_restorable_subscription
 
 def enqueue_restore_mail(email: str, code: str) -> None:
     # `argsrepr` is what Celery's logs and monitors show in place of the arguments.
-    send_restore_code.apply_async(
+    send_restore_code.apply_async(  # type: ignore[call-arg]
         (email, code), argsrepr="(redacted)", expires=CODE_LIFETIME.total_seconds()
     )
 

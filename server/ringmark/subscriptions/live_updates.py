@@ -14,14 +14,14 @@ MAX_MESSAGE_BYTES = 1024
 
 
 def init_live_updates(app: Flask, redis_url: str | None, adapters: Adapters) -> None:
-    socketio = SocketIO(
+    socketio = SocketIO(  # type: ignore[call-arg]
         app,
         async_mode="threading",
         message_queue=redis_url,
         # Polling needs sticky sessions, which gunicorn's workers do not have.
         transports=["websocket"],
         max_http_buffer_size=MAX_MESSAGE_BYTES,
-        cors_allowed_origins=adapters.is_socket_origin_allowed,
+        cors_allowed_origins=adapters.is_socket_origin_allowed,  # type: ignore[arg-type]
     )
     socketio.on_event("connect", join_install_room)
 
