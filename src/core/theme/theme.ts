@@ -37,6 +37,8 @@ const tokens = {
   },
   shadows: {
     raised: '0px 1px 3px rgba(20, 22, 28, 0.16)',
+    sheet:
+      '0px -1px 3px rgba(20, 22, 28, 0.06), 0px -8px 24px rgba(20, 22, 28, 0.1)',
     floating:
       '0px 1px 3px rgba(20, 22, 28, 0.1), 0px 8px 24px rgba(20, 22, 28, 0.12)',
   },

@@ -2,28 +2,47 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { type Bounds, mergeBounds } from '@/core/geo/bounds';
 
+import {
+  type CameraTarget,
+  createBoundsTarget,
+} from '../../domain/camera-targets';
 import { getItemBounds, type MapItem } from '../../domain/models/map-item';
 import type { Camera, Viewport } from '../../domain/models/viewport';
 
-/** A camera, or a function that picks one once the padding is known. */
-export type CameraTarget = (viewport: Viewport) => Camera | undefined;
-
 export interface ViewportState {
-  /** The viewport when the camera last came to rest; unset before layout. */
+  /** The viewport at rest, which the Map screen publishes. */
   readonly viewport?: Viewport;
-  /** Fits the map to `items`. May be called while another screen is on top. */
-  fitItems(items: readonly MapItem[]): void;
+  readonly isMoving: boolean;
+  /** The collapsed height of the open sheet. */
+  readonly sheetHeight?: number;
+  /** The move that the Map screen makes once it is in view. */
+  readonly pendingTarget?: CameraTarget;
+  /** Where the running move ends. */
+  readonly destination?: Camera;
+
+  /** These may be called while another screen covers the map. */
+  requestCamera(target: CameraTarget): void;
   fitBounds(bounds: Bounds): void;
+  fitItems(items: readonly MapItem[]): void;
 }
 
 export type ViewportStore = StoreApi<ViewportState>;
 
 export function createViewportStore(): ViewportStore {
-  return createStore<ViewportState>((_set, get) => ({
+  return createStore<ViewportState>((set, get) => ({
+    isMoving: false,
+
+    requestCamera(pendingTarget) {
+      set({ pendingTarget });
+    },
+
+    fitBounds(bounds) {
+      get().requestCamera(createBoundsTarget(bounds));
+    },
+
     fitItems(items) {
       const bounds = mergeBounds(items.map(getItemBounds));
       if (bounds) get().fitBounds(bounds);
     },
-    fitBounds() {},
   }));
 }
