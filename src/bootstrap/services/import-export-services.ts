@@ -1,0 +1,18 @@
+import type { CoreServices } from '@/core/context/core-context';
+import type { FileAccess } from '@/features/import-export/domain/file-access';
+import type { ImportExportServices } from '@/features/import-export/presentation/import-export-context';
+import type { ItemStore } from '@/features/map/presentation/stores/item-state';
+import type { SettingsStore } from '@/features/settings/presentation/settings-store';
+
+interface ImportExportDependencies {
+  readonly fileAccess: FileAccess;
+  readonly itemStore: ItemStore;
+  readonly settingsStore: SettingsStore;
+  readonly core: CoreServices;
+}
+
+export function createImportExportServices({
+  fileAccess,
+}: ImportExportDependencies): ImportExportServices {
+  return { fileAccess };
+}
