@@ -15,7 +15,8 @@ import type { CoordinateError, CoordinateResult } from './coordinate-error';
 
 type AnglePair = readonly [Angle, Angle];
 
-const SEPARATOR_PATTERN = / ?[;,] ?| |(?=[NSEW]\d)|(?<=[NSEW])(?=\d)/g;
+const SEPARATOR_PATTERN =
+  / ?[;,] ?| |(?<=[^ ;,])(?=[NSEW]\d)|(?<=[NSEW])(?=\d)/g;
 const DECIMAL_COMMA_PATTERN = /\d,\d/;
 
 /**
