@@ -1,0 +1,52 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { AppText } from '@/core/components/app-text';
+import { applyOpacity } from '@/core/theme/apply-opacity';
+import { createStyles } from '@/core/theme/create-styles';
+
+/** Formats `count` in at most four characters, rounded down: 999, 12k, 1M. */
+export function formatClusterCount(count: number): string {
+  if (count < 1e3) return String(count);
+  if (count < 1e6) return `${Math.floor(count / 1e3)}k`;
+  return `${Math.floor(count / 1e6)}M`;
+}
+
+/** The SDK clips a marker view to its first layout, so the size is fixed. */
+export function ClusterBadge({
+  itemCount,
+}: {
+  readonly itemCount: number;
+}): ReactNode {
+  const styles = useStyles();
+  return (
+    <View collapsable={false} style={styles.halo}>
+      <View style={styles.disc}>
+        <AppText variant="small" color="onPrimary" allowFontScaling={false}>
+          {formatClusterCount(itemCount)}
+        </AppText>
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createStyles(
+  ({ colors, sizes, radii, spacing, opacities }) => ({
+    halo: {
+      width: sizes.touchTarget,
+      height: sizes.touchTarget,
+      padding: spacing.xs,
+      borderRadius: radii.full,
+      backgroundColor: applyOpacity(colors.primary, opacities.tint),
+    },
+    disc: {
+      flex: 1,
+      alignItems: 'center',
+      justifyContent: 'center',
+      borderRadius: radii.full,
+      borderWidth: sizes.hairline,
+      borderColor: colors.onSwatch,
+      backgroundColor: colors.primary,
+    },
+  })
+);
