@@ -1,0 +1,148 @@
+import { err, ok, type Result } from 'neverthrow';
+
+import type { Message } from '@/core/i18n/message';
+import {
+  forEachInSlices,
+  type TaskOptions,
+  type TaskOutcome,
+} from '@/core/scheduling/time-slicing';
+import type { KeyValueStorage } from '@/core/storage/key-value-storage';
+import type { WriteQueue } from '@/core/storage/write-queue';
+
+import type { ItemWriter } from '../../domain/item-repository';
+import type { MapItem } from '../../domain/models/map-item';
+import {
+  encodeShard,
+  type Shard,
+  type ShardTable,
+  type Slot,
+} from './shard-table';
+import { JOURNAL_KEY_PREFIX, QUARANTINE_KEY_PREFIX } from './storage-keys';
+
+interface ShardWriterOptions {
+  readonly storage: KeyValueStorage;
+  readonly queue: WriteQueue;
+  readonly table: ShardTable;
+  readonly generateId: () => string;
+}
+
+export class ShardWriter implements ItemWriter {
+  private readonly changedShards = new Set<Shard>();
+  private readonly stagedShards = new Set<Shard>();
+
+  constructor(private readonly options: ShardWriterOptions) {}
+
+  saveItem(item: MapItem): void {
+    this.changedShards.add(this.setItem(item.id, item));
+  }
+
+  deleteItem(id: string): void {
+    if (!this.options.table.findSlot(id)?.item) return;
+    this.changedShards.add(this.setItem(id, undefined));
+  }
+
+  stageItem(item: MapItem): void {
+    this.stagedShards.add(this.setItem(item.id, item));
+  }
+
+  startWrites(): void {
+    for (const shard of this.changedShards) this.enqueueShard(shard);
+  }
+
+  flushWrites(): Promise<boolean> {
+    this.startWrites();
+    for (const shard of this.stagedShards) this.enqueueShard(shard);
+    return this.options.queue.flushWrites();
+  }
+
+  async importItems(
+    items: readonly MapItem[],
+    options: TaskOptions
+  ): Promise<Result<readonly MapItem[] | 'cancelled', Message>> {
+    const { table, generateId } = this.options;
+    const importId = generateId();
+    const journalKey = JOURNAL_KEY_PREFIX + importId;
+    const newItems: MapItem[] = [];
+    const shards = new Set<Shard>();
+
+    const addItem = (item: MapItem): void => {
+      const slot = table.getSlot(item.id);
+      if (slot.item) return;
+      slot.item = item;
+      slot.importId = importId;
+      shards.add(slot.shard);
+      newItems.push(item);
+    };
+
+    // An edit may write a shard at any time, so the journal is stored before
+    // the first record enters one.
+    let outcome: TaskOutcome | 'failed' = 'failed';
+    if (await this.writeJournal(journalKey, '{}')) {
+      await forEachInSlices(items, addItem, { signal: options.signal });
+      outcome = await this.writeShards([...shards], options);
+    }
+    if (outcome === 'completed') {
+      if (await this.writeJournal(journalKey, null)) return ok(newItems);
+      // Replaces the failed removal, whose retry would commit the import.
+      await this.writeJournal(journalKey, '{}');
+    }
+
+    const clearSlot = (slot: Slot): void => {
+      if (slot.importId === importId) slot.item = undefined;
+    };
+    for (const shard of shards) shard.slots.forEach(clearSlot);
+    await this.repairShards(shards, [journalKey]);
+    return outcome === 'cancelled'
+      ? ok(outcome)
+      : err({ key: 'storage.importFailed' });
+  }
+
+  /** Rewrites `shards`; removes `journalKeys` only if all were written. */
+  async repairShards(
+    shards: Iterable<Shard>,
+    journalKeys: readonly string[]
+  ): Promise<void> {
+    for (const shard of shards) this.enqueueShard(shard);
+    if (!(await this.options.queue.flushWrites())) return;
+    await Promise.all(journalKeys.map((key) => this.writeJournal(key, null)));
+  }
+
+  private setItem(id: string, item: MapItem | undefined): Shard {
+    const slot = this.options.table.getSlot(id);
+    slot.item = item;
+    slot.importId = null;
+    return slot.shard;
+  }
+
+  private writeJournal(key: string, value: string | null): Promise<boolean> {
+    this.options.queue.enqueueWrite(key, () => value);
+    return this.options.queue.flushWrites();
+  }
+
+  private async writeShards(
+    shards: readonly Shard[],
+    { signal, onProgress }: TaskOptions
+  ): Promise<TaskOutcome | 'failed'> {
+    for (const [index, shard] of shards.entries()) {
+      if (signal?.aborted) break;
+      this.enqueueShard(shard);
+      if (!(await this.options.queue.flushWrites())) return 'failed';
+      onProgress?.((index + 1) / shards.length);
+    }
+    return signal?.aborted ? 'cancelled' : 'completed';
+  }
+
+  private enqueueShard(shard: Shard): void {
+    const { storage, queue, generateId } = this.options;
+    this.changedShards.delete(shard);
+    this.stagedShards.delete(shard);
+    queue.enqueueWrite(shard.key, async () => {
+      if (shard.damagedText !== undefined) {
+        const quarantineKey = QUARANTINE_KEY_PREFIX + generateId();
+        await storage.setItem(quarantineKey, shard.damagedText);
+        shard.damagedText = undefined;
+      }
+      return encodeShard(shard);
+    });
+  }
+}

@@ -1,0 +1,93 @@
+import type { Bounds } from '@/core/geo/bounds';
+import type { LatLng } from '@/core/geo/lat-lng';
+import { getDistanceMeters } from '@/core/geo/sphere';
+
+import { containsLongitude, getDistanceToBounds } from './bounds-geometry';
+import type { Entry } from './entry';
+import type { Filter } from './search';
+
+/** Matches the entries whose position or centre lies in `bounds`. */
+export function createBoundsFilter(bounds: Bounds): Filter {
+  const { south, west, north, east } = bounds;
+  const crossesAntimeridian = west > east;
+  return {
+    matchTile(box) {
+      const overlapsLongitudes = crossesAntimeridian
+        ? box.east >= west || box.west <= east
+        : box.east >= west && box.west <= east;
+      if (!overlapsLongitudes || box.north < south || box.south > north) {
+        return 'none';
+      }
+      const isWithinLongitudes = crossesAntimeridian
+        ? box.west >= west || box.east <= east
+        : box.west >= west && box.east <= east;
+      return isWithinLongitudes && box.south >= south && box.north <= north
+        ? 'all'
+        : 'some';
+    },
+    matchEntry: ({ lat, lng }) =>
+      lat >= south && lat <= north && containsLongitude(bounds, lng),
+  };
+}
+
+/** Matches the markers and circles that come within `maxMeters` of `center`. */
+export function createDistanceFilter(
+  center: LatLng,
+  maxMeters: number
+): Filter {
+  return createReachFilter(
+    (position) => getDistanceMeters(center, position),
+    maxMeters
+  );
+}
+
+/** Matches the circles that cover any part of `bounds`. */
+export function createOverlapFilter(bounds: Bounds): Filter {
+  const boundsFilter = createBoundsFilter(bounds);
+  const reachFilter = createReachFilter(
+    (position) => getDistanceToBounds(position, bounds),
+    0
+  );
+  return {
+    matchTile: (summary, level) =>
+      boundsFilter.matchTile(summary, level) === 'all'
+        ? 'all'
+        : reachFilter.matchTile(summary, level),
+    matchEntry: reachFilter.matchEntry,
+  };
+}
+
+/** Matches what `filter` does, except `excluded`. */
+export function excludeEntry(filter: Filter, excluded?: Entry): Filter {
+  if (!excluded) return filter;
+  const { lat, lng } = excluded;
+  return {
+    matchTile(box, level) {
+      const match = filter.matchTile(box, level);
+      const mayHoldEntry =
+        lat >= box.south && lat <= box.north && containsLongitude(box, lng);
+      return match === 'all' && mayHoldEntry ? 'some' : match;
+    },
+    matchEntry: (entry) => entry !== excluded && filter.matchEntry(entry),
+  };
+}
+
+/**
+ * Matches the entries whose edge is within `maxMeters` of a target. Tiles are
+ * judged by the triangle inequality, which holds anywhere on the sphere.
+ */
+function createReachFilter(
+  getDistanceToTarget: (position: LatLng) => number,
+  maxMeters: number
+): Filter {
+  return {
+    matchTile(summary) {
+      const { extentMeters, minRadiusMeters, maxRadiusMeters } = summary;
+      const gapMeters = getDistanceToTarget(summary) - maxMeters;
+      if (gapMeters - extentMeters > maxRadiusMeters) return 'none';
+      return gapMeters + extentMeters < minRadiusMeters ? 'all' : 'some';
+    },
+    matchEntry: (entry) =>
+      getDistanceToTarget(entry) <= maxMeters + entry.radiusMeters,
+  };
+}
