@@ -1,0 +1,42 @@
+import { fromThrowable } from 'neverthrow';
+
+import type { KeyValueStorage } from '@/core/storage/key-value-storage';
+
+import {
+  type Entitlement,
+  entitlementSchema,
+  NO_ENTITLEMENT,
+} from '../domain/entitlement';
+import type { EntitlementCache } from '../domain/entitlement-cache';
+
+export const ENTITLEMENT_KEY = 'subscription/entitlement';
+
+const parseEntitlement = fromThrowable((text: string): Entitlement =>
+  entitlementSchema.parse(JSON.parse(text))
+);
+
+export function createStoredEntitlementCache(
+  storage: KeyValueStorage
+): EntitlementCache {
+  let isRead = false;
+
+  return {
+    readEntitlement: () =>
+      storage.getItem(ENTITLEMENT_KEY).then(
+        (text) => {
+          isRead = true;
+          // A damaged record holds nothing that the server cannot send again.
+          return parseEntitlement(text ?? '').unwrapOr(NO_ENTITLEMENT);
+        },
+        () => undefined
+      ),
+
+    writeEntitlement(entitlement) {
+      if (!isRead) return;
+      const record = { ...entitlement, checkedAt: new Date().toISOString() };
+      storage
+        .setItem(ENTITLEMENT_KEY, JSON.stringify(record))
+        .catch(() => undefined);
+    },
+  };
+}

@@ -1,0 +1,114 @@
+import X from 'lucide-react-native/icons/x';
+import { type ReactNode, useEffect, useRef } from 'react';
+import {
+  Keyboard,
+  KeyboardAvoidingView,
+  ScrollView,
+  useWindowDimensions,
+  View,
+} from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
+
+import { AppText } from '@/core/components/app-text';
+import { IconButton } from '@/core/components/icon-button';
+import { useTranslate } from '@/core/i18n/use-translate';
+import { goBack } from '@/core/navigation/go-back';
+import { NotificationHost } from '@/core/notifications/notification-host';
+import { createStyles } from '@/core/theme/create-styles';
+import { useTheme } from '@/core/theme/theme';
+
+import { isPending } from '../../stores/purchase-store';
+import { useIsPremium, useSubscription } from '../../subscription-context';
+import { Benefits } from './_benefits';
+import { FooterLinks } from './_footer-links';
+import { Hero } from './_hero';
+import { PendingPanel, SuccessPanel } from './_outcome-panels';
+import { Plans } from './_plans';
+
+/** The hero takes the height that the offer leaves, within these limits. */
+const HERO_HEIGHT = { min: 132, max: 340 };
+const OFFER_HEIGHT = 610;
+const MAX_CONTENT_WIDTH = 480;
+
+export function PaywallScreen(): ReactNode {
+  const t = useTranslate();
+  const styles = useStyles();
+  const { spacing, maxChromeFontScale } = useTheme();
+  const insets = useSafeAreaInsets();
+  const windowHeight = useWindowDimensions().height;
+  const scrollRef = useRef<ScrollView>(null);
+  const isPremium = useIsPremium();
+  const { purchaseStore } = useSubscription();
+  const purchase = useStore(purchaseStore, (state) => state.purchase);
+
+  useEffect(() => purchaseStore.getState().dismissOutcome, [purchaseStore]);
+
+  useEffect(() => {
+    // The e-mail field, its error and its button are the end of the content.
+    const listener = Keyboard.addListener('keyboardDidShow', () =>
+      scrollRef.current?.scrollToEnd()
+    );
+    return () => listener.remove();
+  }, []);
+
+  function renderContent(): ReactNode {
+    if (isPremium) return <SuccessPanel />;
+    if (isPending(purchase)) return <PendingPanel status={purchase.status} />;
+    return (
+      <>
+        <View style={styles.offer}>
+          <AppText
+            role="heading"
+            variant="heroTitle"
+            maxFontSizeMultiplier={maxChromeFontScale}
+          >
+            {t('paywall.title')}
+          </AppText>
+          <Benefits />
+        </View>
+        <View style={styles.plans}>
+          <Plans />
+          <FooterLinks />
+        </View>
+      </>
+    );
+  }
+
+  const heroHeight = Math.min(
+    Math.max(windowHeight - insets.bottom - OFFER_HEIGHT, HERO_HEIGHT.min),
+    HERO_HEIGHT.max
+  );
+  return (
+    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+      <View style={styles.screen}>
+        <View style={[styles.close, { top: insets.top + spacing.md }]}>
+          <IconButton icon={X} label={t('common.close')} onPress={goBack} />
+        </View>
+        <ScrollView
+          ref={scrollRef}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={{ paddingBottom: insets.bottom + spacing.sm }}
+        >
+          <Hero height={heroHeight} />
+          <View style={styles.content}>{renderContent()}</View>
+        </ScrollView>
+        <NotificationHost bottomOffset={insets.bottom} />
+      </View>
+    </KeyboardAvoidingView>
+  );
+}
+
+const useStyles = createStyles(({ colors, radii, shadows, spacing }) => ({
+  screen: { flex: 1, backgroundColor: colors.surface },
+  close: {
+    position: 'absolute',
+    right: spacing.lg,
+    zIndex: 1,
+    borderRadius: radii.full,
+    boxShadow: shadows.floating,
+  },
+  content: { width: '100%', maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center' },
+  offer: { gap: spacing.lg, paddingHorizontal: spacing.lg + spacing.xs },
+  plans: { marginTop: spacing.xl, paddingHorizontal: spacing.lg + spacing.xs },
+}));

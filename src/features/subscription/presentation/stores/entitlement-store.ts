@@ -1,0 +1,75 @@
+import { ok } from 'neverthrow';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import {
+  type Entitlement,
+  NO_ENTITLEMENT,
+  type RefreshOutcome,
+  type ResolvedEntitlement,
+  resolveEntitlement,
+} from '../../domain/entitlement';
+import type { EntitlementCache } from '../../domain/entitlement-cache';
+import type { SubscriptionApi } from '../../domain/subscription-api';
+
+interface EntitlementState {
+  /** `loading` until the cache is read. Launch never waits for the server. */
+  readonly status: 'loading' | 'ready';
+  /** Stays true for a cached subscriber until a refresh has an outcome. */
+  readonly isPremium: boolean;
+  readonly resolved: ResolvedEntitlement;
+  /** Reads the cache if that has not succeeded yet, then asks the server. */
+  refreshEntitlement(): Promise<void>;
+  /** Takes the server's answer to a purchase or a restore. */
+  applyEntitlement(entitlement: Entitlement): void;
+}
+
+export type EntitlementStore = StoreApi<EntitlementState>;
+
+export function createEntitlementStore(
+  api: Pick<SubscriptionApi, 'refreshEntitlement'>,
+  cache: EntitlementCache
+): EntitlementStore {
+  let isCacheRead = false;
+  let requestCount = 0;
+  /** The newest request that the server has answered. */
+  let answeredRequestNumber = 0;
+
+  return createStore<EntitlementState>((set, get) => {
+    function publish(cached: Entitlement, outcome?: RefreshOutcome): void {
+      const resolved = resolveEntitlement(cached, outcome, Date.now());
+      set({ status: 'ready', isPremium: resolved.isPremium, resolved });
+    }
+
+    async function readCache(): Promise<void> {
+      const cached = await cache.readEntitlement();
+      if (!cached || isCacheRead) return;
+      isCacheRead = true;
+      if (answeredRequestNumber === 0) publish(cached);
+    }
+
+    function applyOutcome(outcome: RefreshOutcome, requestNumber: number) {
+      // A slow refresh must not undo a purchase that was confirmed after it.
+      if (requestNumber < answeredRequestNumber) return;
+      publish(get().resolved.entitlement, outcome);
+      const { entitlement, isOffline } = get().resolved;
+      if (isOffline) return;
+      answeredRequestNumber = requestNumber;
+      cache.writeEntitlement(entitlement);
+    }
+
+    return {
+      status: 'loading',
+      isPremium: false,
+      resolved: resolveEntitlement(NO_ENTITLEMENT, undefined, Date.now()),
+
+      async refreshEntitlement() {
+        if (!isCacheRead) await readCache();
+        const requestNumber = ++requestCount;
+        applyOutcome(await api.refreshEntitlement(), requestNumber);
+      },
+
+      applyEntitlement: (entitlement) =>
+        applyOutcome(ok(entitlement), ++requestCount),
+    };
+  });
+}

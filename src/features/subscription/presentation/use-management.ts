@@ -1,0 +1,16 @@
+import { useNotifications } from '@/core/notifications/use-notifications';
+
+import { useSubscription } from './subscription-context';
+
+/** Returns a function that opens the store's subscription page. */
+export function useManagement(): () => Promise<void> {
+  const { billing, entitlementStore } = useSubscription();
+  const { showSnackbar } = useNotifications();
+
+  return async function openManagement() {
+    const result = await billing.openManagement();
+    if (result.isErr()) return showSnackbar(result.error);
+    // iOS shows the page as a sheet, so no return to the foreground follows.
+    await entitlementStore.getState().refreshEntitlement();
+  };
+}
