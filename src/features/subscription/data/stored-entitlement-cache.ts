@@ -1,6 +1,7 @@
 import { fromThrowable } from 'neverthrow';
 
 import type { KeyValueStorage } from '@/core/storage/key-value-storage';
+import { createWriteQueue } from '@/core/storage/write-queue';
 
 import {
   type Entitlement,
@@ -18,6 +19,7 @@ const parseEntitlement = fromThrowable((text: string): Entitlement =>
 export function createStoredEntitlementCache(
   storage: KeyValueStorage
 ): EntitlementCache {
+  const writeQueue = createWriteQueue({ storage });
   let isRead = false;
 
   return {
@@ -34,9 +36,7 @@ export function createStoredEntitlementCache(
     writeEntitlement(entitlement) {
       if (!isRead) return;
       const record = { ...entitlement, checkedAt: new Date().toISOString() };
-      storage
-        .setItem(ENTITLEMENT_KEY, JSON.stringify(record))
-        .catch(() => undefined);
+      writeQueue.enqueueWrite(ENTITLEMENT_KEY, () => JSON.stringify(record));
     },
   };
 }

@@ -10,7 +10,7 @@ export function useManagement(): () => Promise<void> {
   return async function openManagement() {
     const result = await billing.openManagement();
     if (result.isErr()) return showSnackbar(result.error);
-    // iOS shows the page as a sheet, so no return to the foreground follows.
+    // A page that opens inside the app causes no return to the foreground.
     await entitlementStore.getState().refreshEntitlement();
   };
 }

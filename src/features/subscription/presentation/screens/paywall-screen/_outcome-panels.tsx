@@ -1,6 +1,6 @@
 import Check from 'lucide-react-native/icons/check';
 import Hourglass from 'lucide-react-native/icons/hourglass';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 
 import { useAnnouncement } from '@/core/accessibility/use-announcement';
@@ -8,6 +8,7 @@ import { Button } from '@/core/components/button';
 import { StatusPanel } from '@/core/components/status-panel';
 import { useTranslate } from '@/core/i18n/use-translate';
 import { goBack } from '@/core/navigation/go-back';
+import { useNotifications } from '@/core/notifications/use-notifications';
 import { useTheme } from '@/core/theme/theme';
 
 import { useSubscription } from '../../subscription-context';
@@ -19,7 +20,13 @@ export function SuccessPanel(): ReactNode {
   const { purchaseStore } = useSubscription();
   const purchase = useStore(purchaseStore, (state) => state.purchase);
   const [isEditingEmail, setIsEditingEmail] = useState(false);
+  const { dismissSnackbar } = useNotifications();
   useAnnouncement(t('paywall.success.title'));
+
+  useEffect(() => {
+    // The snackbar that announces a late purchase would repeat this panel.
+    if (purchase.status === 'purchased') dismissSnackbar();
+  }, [purchase.status, dismissSnackbar]);
 
   return (
     <StatusPanel

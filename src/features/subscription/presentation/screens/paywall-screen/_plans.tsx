@@ -26,7 +26,6 @@ export function Plans(): ReactNode {
     if (!offers) void billing.getPlans().then(setOffers);
   }, [billing, offers]);
 
-  if (offers?.isOk()) return <PurchaseForm offers={offers.value} />;
   if (!offers) {
     return (
       <View style={styles.placeholder}>
@@ -37,6 +36,7 @@ export function Plans(): ReactNode {
       </View>
     );
   }
+  if (offers.isOk()) return <PurchaseForm offers={offers.value} />;
   return (
     <View role="alert" style={styles.placeholder}>
       <AppText variant="header" style={styles.text}>

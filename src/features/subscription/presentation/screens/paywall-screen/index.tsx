@@ -1,8 +1,8 @@
 import X from 'lucide-react-native/icons/x';
 import { type ReactNode, useEffect, useRef } from 'react';
 import {
-  Keyboard,
   KeyboardAvoidingView,
+  type LayoutChangeEvent,
   ScrollView,
   useWindowDimensions,
   View,
@@ -38,19 +38,19 @@ export function PaywallScreen(): ReactNode {
   const insets = useSafeAreaInsets();
   const windowHeight = useWindowDimensions().height;
   const scrollRef = useRef<ScrollView>(null);
+  const viewHeightRef = useRef(0);
   const isPremium = useIsPremium();
   const { purchaseStore } = useSubscription();
   const purchase = useStore(purchaseStore, (state) => state.purchase);
 
   useEffect(() => purchaseStore.getState().dismissOutcome, [purchaseStore]);
 
-  useEffect(() => {
-    // The e-mail field, its error and its button are the end of the content.
-    const listener = Keyboard.addListener('keyboardDidShow', () =>
-      scrollRef.current?.scrollToEnd()
-    );
-    return () => listener.remove();
-  }, []);
+  /** The keyboard shrinks the view; the form is at the end of the content. */
+  function keepFormVisible({ nativeEvent }: LayoutChangeEvent): void {
+    const { height } = nativeEvent.layout;
+    if (height < viewHeightRef.current) scrollRef.current?.scrollToEnd();
+    viewHeightRef.current = height;
+  }
 
   function renderContent(): ReactNode {
     if (isPremium) return <SuccessPanel />;
@@ -87,6 +87,7 @@ export function PaywallScreen(): ReactNode {
         </View>
         <ScrollView
           ref={scrollRef}
+          onLayout={keepFormVisible}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={{ paddingBottom: insets.bottom + spacing.sm }}
         >
