@@ -20,7 +20,7 @@ def init_celery(app: Flask, redis_url: str | None) -> None:
 
     celery = Celery(app.name, task_cls=AppContextTask)
     celery.conf.update(
-        broker_url=redis_url or "memory://",
+        broker_url=redis_url or "memory://localhost",
         task_always_eager=redis_url is None,
         task_ignore_result=True,
         task_acks_late=True,
