@@ -38,7 +38,7 @@ export function createDeviceFileAccess(): FileAccess {
     },
 
     deleteExportFiles() {
-      if (exportDirectory.exists) exportDirectory.delete();
+      deleteTemporaryEntry(exportDirectory);
     },
 
     async shareText(message) {
@@ -54,9 +54,17 @@ function createSourceFile(file: File, name: string): SourceFile {
     byteCount: file.info().size ?? 0,
     readBytes: () => file.bytes(),
     dispose() {
-      if (isSystemCopy(file) && file.exists) file.delete();
+      if (isSystemCopy(file)) deleteTemporaryEntry(file);
     },
   };
+}
+
+function deleteTemporaryEntry(entry: File | Directory): void {
+  try {
+    if (entry.exists) entry.delete();
+  } catch {
+    // A leftover must not stop the launch, an import or an export.
+  }
 }
 
 /** The picker and iOS's "Open in" copy a file into the app's sandbox. */

@@ -16,7 +16,7 @@ export interface ExportFile {
   share(): Promise<void>;
 }
 
-/** The file picker and the share sheet. Every method may throw or reject. */
+/** The file picker and the share sheet. Only deletions never fail. */
 export interface FileAccess {
   /** Resolves with `undefined` when the user cancels. */
   pickFile(): Promise<SourceFile | undefined>;

@@ -34,13 +34,16 @@ interface FileActions {
 export function useFileActions(): FileActions {
   const core = useCoreServices();
   const { itemStore } = useMapServices();
-  const { fileAccess } = useImportExportServices();
+  const { fileAccess, importStore } = useImportExportServices();
 
   return useMemo(() => {
     const { runWithProgress, showSnackbar } = core.notificationStore.getState();
     return {
       startImport() {
-        router.push('/import');
+        void importStore
+          .getState()
+          .pickFile()
+          .then((isPicked) => isPicked && router.navigate('/import'));
       },
 
       exportMarkersInside(circle) {
@@ -62,7 +65,7 @@ export function useFileActions(): FileActions {
           .catch(() => showSnackbar({ key: 'export.shareFailed' }));
       },
     };
-  }, [core, fileAccess, itemStore]);
+  }, [core, fileAccess, importStore, itemStore]);
 }
 
 function formatSharedText(
