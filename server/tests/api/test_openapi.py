@@ -24,7 +24,7 @@ CHECKS = [
     response_schema_conformance,
 ]
 
-schema = schemathesis.pytest.from_fixture("openapi_schema")
+schema = schemathesis.openapi.from_path(OPENAPI_FILE, config=schemathesis.Config(seed=1))
 
 
 def test_openapi_file_is_current():
@@ -37,11 +37,6 @@ def stores(apple, google):
         "apple": AppStore(apple.settings, PLANS_BY_PRODUCT_ID, 5),
         "google": GooglePlay(google.settings, PLANS_BY_PRODUCT_ID, 5),
     }
-
-
-@pytest.fixture
-def openapi_schema():
-    return schemathesis.openapi.from_path(OPENAPI_FILE, config=schemathesis.Config(seed=1))
 
 
 @schema.parametrize()
