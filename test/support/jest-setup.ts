@@ -8,3 +8,5 @@ jest.mock('react-native-worklets', () =>
 jest.mock('react-native-reanimated/mock', () =>
   jest.requireActual('react-native-reanimated')
 );
+
+jest.mock('expo-font', () => ({ useFonts: () => [true, null] }));

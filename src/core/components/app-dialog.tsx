@@ -39,7 +39,7 @@ export function AppDialog({
             onDismiss={onDismiss}
             style={styles.dialog}
           >
-            <View style={styles.frame}>
+            <View testID="dialog" style={styles.frame}>
               <ScrollView
                 keyboardShouldPersistTaps="handled"
                 contentContainerStyle={styles.content}

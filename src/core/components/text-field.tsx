@@ -39,6 +39,8 @@ interface TextFieldProps extends Omit<BareInputProps, 'style'> {
   readonly icon?: LucideIcon;
   readonly trailing?: ReactNode;
   readonly error?: string;
+  /** For a field whose error is shown elsewhere. */
+  readonly isInvalid?: boolean;
 }
 
 export function TextField({
@@ -46,6 +48,7 @@ export function TextField({
   icon,
   trailing,
   error,
+  isInvalid = error !== undefined,
   onFocus,
   onBlur,
   ...inputProps
@@ -64,7 +67,7 @@ export function TextField({
         style={[
           styles.box,
           isFocused && styles.focused,
-          error !== undefined && styles.invalid,
+          isInvalid && styles.invalid,
         ]}
       >
         {icon && <Icon icon={icon} color="textSecondary" />}

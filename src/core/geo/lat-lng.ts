@@ -16,3 +16,13 @@ export function normalizeLongitude(lng: number): number {
 export function isSamePosition(first: LatLng, second: LatLng): boolean {
   return first.lat === second.lat && first.lng === second.lng;
 }
+
+export const COORDINATE_DECIMAL_COUNT = 6;
+
+/** Rounds to the precision that the app shows, about 0.1 m. */
+export function roundPosition({ lat, lng }: LatLng): LatLng {
+  return {
+    lat: Number(lat.toFixed(COORDINATE_DECIMAL_COUNT)),
+    lng: Number(lng.toFixed(COORDINATE_DECIMAL_COUNT)),
+  };
+}

@@ -10,6 +10,7 @@ const tokens = {
   sizes: {
     hairline: 1,
     border: 2,
+    selectedBorder: 3,
     iconSmall: 16,
     icon: 20,
     iconLarge: 24,
@@ -22,6 +23,9 @@ const tokens = {
     button: 54,
     row: 56,
     adBanner: 64,
+    /** The strip above the map's bottom padding where Google's logo sits. */
+    mapLogo: 32,
+    menu: 240,
     sidePanel: 400,
     /** The widest that a full page's content gets. */
     pageContent: 640,
@@ -32,6 +36,8 @@ const tokens = {
     pressed: 0.6,
     disabled: 0.4,
     tint: 0.16,
+    highlight: 0.45,
+    selectedTint: 0.24,
     blurredOverlay: 0.84,
     solidOverlay: 0.96,
   },

@@ -65,7 +65,7 @@ export function createItemTarget(item: MapItem): CameraTarget {
     const keepsZoom =
       zoom <= fittedCamera.zoom &&
       getScreenRadius(item, zoom) >= MIN_LEGIBLE_RADIUS;
-    return keepsZoom ? { ...fittedCamera, zoom } : fittedCamera;
+    return keepsZoom ? { ...getItemPosition(item), zoom } : fittedCamera;
   };
 }
 

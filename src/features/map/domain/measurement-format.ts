@@ -1,6 +1,6 @@
 import { Decimal } from 'decimal.js';
 
-import type { LatLng } from '@/core/geo/lat-lng';
+import { COORDINATE_DECIMAL_COUNT, type LatLng } from '@/core/geo/lat-lng';
 import { getCapAreaSquareMeters } from '@/core/geo/sphere';
 import {
   formatDecimalText,
@@ -18,7 +18,6 @@ import {
 const PreciseDecimal = Decimal.clone({ precision: 30 });
 const PI = new PreciseDecimal('3.14159265358979323846264338328');
 
-const COORDINATE_DECIMAL_COUNT = 6;
 const AREA_DIGIT_COUNT = 3;
 const SURFACE_AREA_TOLERANCE = 0.001;
 

@@ -1,8 +1,11 @@
-import { router } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
+import { useMemo } from 'react';
 
+import type { Bounds } from '@/core/geo/bounds';
+import { parseDegrees } from '@/core/geo/coordinate-text';
 import type { LatLng } from '@/core/geo/lat-lng';
 
-import type { MapItem } from '../domain/models/map-item';
+import type { Circle, MapItem } from '../domain/models/map-item';
 
 /** Closes every screen above the map, and any sheet. */
 export function returnToMap(): void {
@@ -17,7 +20,7 @@ export function returnToMap(): void {
 export function openItemSheet(item: MapItem, tapPosition?: LatLng): void {
   router.dismissTo({
     pathname: `/${item.kind}/[id]`,
-    params: { id: item.id, ...tapPosition },
+    params: { id: item.id, ...(tapPosition && getPositionParams(tapPosition)) },
   });
 }
 
@@ -25,6 +28,48 @@ export function openItemSheet(item: MapItem, tapPosition?: LatLng): void {
 export function openNewCircleEditor(center?: LatLng): void {
   router.push({
     pathname: '/circle-editor',
-    params: center && { lat: center.lat, lng: center.lng },
+    params: center && getPositionParams(center),
   });
+}
+
+export function openCircleEditor(circle: Circle): void {
+  router.push({ pathname: '/circle-editor', params: { circleId: circle.id } });
+}
+
+/** Opens the Circle Editor for another circle on the centre of `circle`. */
+export function openRingEditor(circle: Circle): void {
+  router.push({ pathname: '/circle-editor', params: { ringOfId: circle.id } });
+}
+
+/** Opens Saved with only the items in `bounds`. */
+export function openItemsInBounds({ south, west, north, east }: Bounds): void {
+  router.push({
+    pathname: '/saved',
+    params: { bounds: [south, west, north, east].join(',') },
+  });
+}
+
+function getPositionParams({ lat, lng }: LatLng): { lat: string; lng: string } {
+  // `String` would write a small value with an exponent.
+  return { lat: lat.toFixed(15), lng: lng.toFixed(15) };
+}
+
+/** Returns the route's `lat` and `lng` parameters, if both are valid. */
+export function usePositionParams(): LatLng | undefined {
+  const { lat = '', lng = '' } = useLocalSearchParams<{
+    lat?: string;
+    lng?: string;
+  }>();
+  return useMemo(
+    () =>
+      parseDegrees(String(lat), 'lat')
+        .andThen((latitude) =>
+          parseDegrees(String(lng), 'lng').map((longitude) => ({
+            lat: latitude,
+            lng: longitude,
+          }))
+        )
+        .unwrapOr(undefined),
+    [lat, lng]
+  );
 }

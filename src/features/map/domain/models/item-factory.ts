@@ -64,11 +64,14 @@ export function updateItem<Item extends MapItem>(
 
 /** Moves an item by hand, which stops a circle from following the user. */
 export function moveItem(item: MapItem, { lat, lng }: LatLng): MapItem {
-  return item.kind === 'marker'
-    ? updateItem(item, { lat, lng })
-    : updateItem(item, {
-        centerLat: lat,
-        centerLng: lng,
-        followsLocation: false,
-      });
+  if (item.kind === 'circle') return moveCircle(item, { lat, lng });
+  return updateItem(item, { lat, lng });
+}
+
+export function moveCircle(circle: Circle, { lat, lng }: LatLng): Circle {
+  return updateItem(circle, {
+    centerLat: lat,
+    centerLng: lng,
+    followsLocation: false,
+  });
 }

@@ -32,10 +32,13 @@ export interface Padding {
   readonly left: number;
 }
 
-export interface Viewport {
-  readonly camera: Camera;
+export interface MapLayout {
   readonly size: Size;
   readonly padding: Padding;
+}
+
+export interface Viewport extends MapLayout {
+  readonly camera: Camera;
 }
 
 export function clampZoom(zoom: number): number {
@@ -43,21 +46,27 @@ export function clampZoom(zoom: number): number {
 }
 
 /** Returns the size of the area that the padding leaves. */
-export function getPaddedSize({
-  size,
-  padding,
-}: Omit<Viewport, 'camera'>): Size {
+export function getPaddedSize({ size, padding }: MapLayout): Size {
   return {
     width: Math.max(1, size.width - padding.left - padding.right),
     height: Math.max(1, size.height - padding.top - padding.bottom),
   };
 }
 
+export function isPointUncovered(
+  { size, padding }: MapLayout,
+  { x, y }: Point
+): boolean {
+  return (
+    x >= padding.left &&
+    x <= size.width - padding.right &&
+    y >= padding.top &&
+    y <= size.height - padding.bottom
+  );
+}
+
 /** Returns the screen point of the camera's position. */
-export function getCenterPoint({
-  size,
-  padding,
-}: Omit<Viewport, 'camera'>): Point {
+export function getCenterPoint({ size, padding }: MapLayout): Point {
   return {
     x: (size.width + padding.left - padding.right) / 2,
     y: (size.height + padding.top - padding.bottom) / 2,
@@ -89,6 +98,13 @@ export function getPositionAt(viewport: Viewport, point: Point): LatLng {
     { x: origin.x + point.x - center.x, y: origin.y + point.y - center.y },
     worldSize
   );
+}
+
+/** Returns `viewport` in `layout`. A change of padding leaves the tiles still. */
+export function applyLayout(viewport: Viewport, layout: MapLayout): Viewport {
+  const resizedViewport = { ...viewport, size: layout.size };
+  const center = getPositionAt(resizedViewport, getCenterPoint(layout));
+  return { ...layout, camera: { ...center, zoom: viewport.camera.zoom } };
 }
 
 /** Returns the region on screen, extended by `margin` dp on every side. */

@@ -4,7 +4,7 @@ import type { LatLng } from '@/core/geo/lat-lng';
 
 import type { Circle } from '../../domain/models/map-item';
 
-/** What the open sheet or gesture adds to the map. None of it is stored. */
+/** What shows above the saved items. None of it is stored. */
 export interface OverlayState {
   readonly selectedId?: string;
   /** Drawn instead of the saved circle with the same id, if there is one. */
@@ -12,12 +12,15 @@ export interface OverlayState {
   /** The outline of the area common to several circles. */
   readonly highlightedOutline?: readonly LatLng[];
   readonly liftedMarkerId?: string;
+  readonly omittedCircleCount: number;
   /** The item whose delete confirmation is open. */
   readonly deletingId?: string;
+  /** The last circle that moved away from its rings, and their centre. */
+  readonly detachedRing?: { circleId: string; ringCenter: LatLng };
 }
 
 export type OverlayStore = StoreApi<OverlayState>;
 
 export function createOverlayStore(): OverlayStore {
-  return createStore<OverlayState>(() => ({}));
+  return createStore<OverlayState>(() => ({ omittedCircleCount: 0 }));
 }

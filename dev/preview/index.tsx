@@ -1,0 +1,45 @@
+import { createBrowserFileAccess } from '@dev/adapters/browser-file-access';
+import { createIndexedDbStorage } from '@dev/adapters/indexed-db-storage';
+import { createPreviewMapView } from '@dev/adapters/preview-map';
+import { seedItems } from '@dev/adapters/seed-items';
+import { createBrowserSimulatedLocation } from '@dev/adapters/simulated-location-in-browser';
+import { createSimulatedNetwork } from '@dev/adapters/simulated-network';
+import { applyStorageFault } from '@dev/adapters/storage-faults';
+import { createDevelopmentSubscriptionAdapters } from '@dev/adapters/subscription';
+import { randomUUID } from 'expo-crypto';
+
+import { registerApp } from '@/bootstrap/register-app';
+import { getDeviceLocale } from '@/core/i18n/get-device-locale';
+
+import { PreviewFrame } from './preview-frame';
+
+const DEVELOPMENT_API_URL = 'http://localhost:8000';
+
+/** docs/development.md lists the options that `searchParams` can hold. */
+async function startPreview(searchParams: URLSearchParams): Promise<void> {
+  const storage = createIndexedDbStorage();
+  const seed = searchParams.get('seed');
+  if (seed === 'sample' || seed === 'large') await seedItems(storage, seed);
+
+  const location = createBrowserSimulatedLocation(searchParams);
+  const apiUrl = searchParams.get('apiUrl') ?? DEVELOPMENT_API_URL;
+  registerApp(
+    {
+      MapView: createPreviewMapView(location),
+      storage: applyStorageFault(storage, searchParams.get('storage')),
+      locationProvider: location,
+      networkMonitor: createSimulatedNetwork(
+        searchParams.get('network') === 'offline'
+      ),
+      fileAccess: createBrowserFileAccess(),
+      subscription: createDevelopmentSubscriptionAdapters(apiUrl, searchParams),
+      locale: getDeviceLocale(),
+      generateId: randomUUID,
+    },
+    ({ children }) => (
+      <PreviewFrame location={location}>{children}</PreviewFrame>
+    )
+  );
+}
+
+void startPreview(new URLSearchParams(window.location.search));

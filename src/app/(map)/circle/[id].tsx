@@ -1,0 +1,1 @@
+export { CircleSheet as default } from '@/features/map/presentation/screens/circle-sheet';

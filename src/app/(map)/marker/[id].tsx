@@ -1,0 +1,1 @@
+export { MarkerSheet as default } from '@/features/map/presentation/screens/marker-sheet';

@@ -1,0 +1,1 @@
+export { CircleEditor as default } from '@/features/map/presentation/screens/circle-editor';

@@ -1,0 +1,38 @@
+import { DarkTheme, DefaultTheme, Stack, ThemeProvider } from 'expo-router';
+import type { ReactNode } from 'react';
+import { Platform } from 'react-native';
+
+import { useTheme } from '@/core/theme/theme';
+
+// An opaque screen detaches the Android map and leaks its renderer, so every
+// screen there is a transparent modal. iOS keeps its own swipe gestures.
+const IS_IOS = Platform.OS === 'ios';
+const PAGE_PRESENTATION = IS_IOS ? 'card' : 'transparentModal';
+const MODAL_OPTIONS = {
+  presentation: IS_IOS ? 'modal' : 'transparentModal',
+  animation: IS_IOS ? 'default' : 'slide_from_bottom',
+} as const;
+
+export function RootStack(): ReactNode {
+  const { isDark } = useTheme();
+
+  return (
+    <ThemeProvider value={isDark ? DarkTheme : DefaultTheme}>
+      <Stack
+        screenOptions={{
+          headerShown: false,
+          presentation: PAGE_PRESENTATION,
+          animation: 'slide_from_right',
+        }}
+      >
+        <Stack.Screen name="(map)" options={{ presentation: 'card' }} />
+        <Stack.Screen
+          name="circle-editor"
+          options={{ presentation: 'transparentModal', animation: 'none' }}
+        />
+        <Stack.Screen name="paywall" options={MODAL_OPTIONS} />
+        <Stack.Screen name="restore" options={MODAL_OPTIONS} />
+      </Stack>
+    </ThemeProvider>
+  );
+}

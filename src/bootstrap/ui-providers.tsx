@@ -1,0 +1,25 @@
+import { StatusBar } from 'expo-status-bar';
+import { type ReactNode, useMemo } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { ThemeProvider } from 'react-native-paper';
+
+import { createPaperTheme } from '@/core/theme/paper-theme';
+import { useTheme } from '@/core/theme/theme';
+
+export function UiProviders({
+  children,
+}: {
+  readonly children: ReactNode;
+}): ReactNode {
+  const theme = useTheme();
+  const paperTheme = useMemo(() => createPaperTheme(theme), [theme]);
+
+  return (
+    <GestureHandlerRootView
+      style={{ flex: 1, backgroundColor: theme.colors.background }}
+    >
+      <StatusBar style="auto" />
+      <ThemeProvider theme={paperTheme}>{children}</ThemeProvider>
+    </GestureHandlerRootView>
+  );
+}

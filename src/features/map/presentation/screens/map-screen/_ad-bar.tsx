@@ -1,0 +1,33 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { createStyles } from '@/core/theme/create-styles';
+import { AdSlot } from '@/features/ads/presentation/ad-slot';
+import { useIsPremium } from '@/features/subscription/presentation/subscription-context';
+
+export function AdBar({ left }: { readonly left: number }): ReactNode {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  if (useIsPremium()) return null;
+
+  return (
+    <View style={[styles.bar, { left, paddingBottom: insets.bottom }]}>
+      <View style={styles.content}>
+        <AdSlot />
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors, shadows, sizes }) => ({
+  bar: {
+    position: 'absolute',
+    right: 0,
+    bottom: 0,
+    alignItems: 'center',
+    backgroundColor: colors.surface,
+    boxShadow: shadows.raised,
+  },
+  content: { width: '100%', maxWidth: sizes.pageContent },
+}));

@@ -1,0 +1,71 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Line } from 'react-native-svg';
+
+import { AppText } from '@/core/components/app-text';
+import type { Point } from '@/core/geo/mercator';
+import { createStyles } from '@/core/theme/create-styles';
+import { useTheme } from '@/core/theme/theme';
+
+interface RadiusLineProps {
+  readonly from: Point;
+  readonly to: Point;
+  readonly color: string;
+  readonly label: string;
+}
+
+/** The label stays this many dp from the edge at most, where the eye is. */
+const MAX_LABEL_DISTANCE = 72;
+
+export function RadiusLine({
+  from,
+  to,
+  color,
+  label,
+}: RadiusLineProps): ReactNode {
+  const styles = useStyles();
+  const { sizes } = useTheme();
+  const length = Math.hypot(to.x - from.x, to.y - from.y);
+  const fraction = Math.min(0.5, MAX_LABEL_DISTANCE / length);
+  const labelPosition = {
+    left: to.x + (from.x - to.x) * fraction - sizes.menu / 2,
+    top: to.y + (from.y - to.y) * fraction - sizes.badge,
+  };
+
+  return (
+    <View style={styles.layer}>
+      <Svg width="100%" height="100%">
+        <Line
+          x1={from.x}
+          y1={from.y}
+          x2={to.x}
+          y2={to.y}
+          stroke={color}
+          strokeWidth={sizes.border}
+        />
+      </Svg>
+      <View style={[styles.labelFrame, labelPosition]}>
+        <View style={styles.label}>
+          <AppText
+            variant="captionStrong"
+            color="onInverseSurface"
+            allowFontScaling={false}
+          >
+            {label}
+          </AppText>
+        </View>
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors, radii, sizes, spacing }) => ({
+  layer: { ...StyleSheet.absoluteFill, pointerEvents: 'none' },
+  labelFrame: { position: 'absolute', width: sizes.menu, alignItems: 'center' },
+  label: {
+    paddingHorizontal: spacing.sm + spacing.xxs,
+    paddingVertical: spacing.xxs + sizes.hairline,
+    borderRadius: radii.full,
+    backgroundColor: colors.inverseSurface,
+  },
+}));

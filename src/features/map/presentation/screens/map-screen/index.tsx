@@ -1,0 +1,77 @@
+import { useIsFocused } from 'expo-router';
+import { type ReactNode, useMemo, useState } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { NotificationHost } from '@/core/notifications/notification-host';
+import { createStyles } from '@/core/theme/create-styles';
+import { useTheme } from '@/core/theme/theme';
+import { useIsTablet } from '@/core/theme/use-is-tablet';
+
+import type { Size } from '../../../domain/models/viewport';
+import { useViewportState } from '../../map-context';
+import { AdBar } from './_ad-bar';
+import { BottomControls } from './_bottom-controls';
+import { CircleHandles } from './_circle-handles';
+import { Crosshair } from './_crosshair';
+import { MapLayer } from './_map-layer';
+import { TopControls } from './_top-controls';
+
+/** The map and its controls. `children` is the open sheet, if any. */
+export function MapScreen({
+  children,
+}: {
+  readonly children: ReactNode;
+}): ReactNode {
+  const styles = useStyles();
+  const { sizes } = useTheme();
+  const insets = useSafeAreaInsets();
+  const isFocused = useIsFocused();
+  const isTablet = useIsTablet();
+  const sheetHeight = useViewportState((state) => state.sheetHeight);
+  const [{ width, height }, setSize] = useState<Size>(useWindowDimensions());
+
+  const hasBottomSheet = sheetHeight !== undefined && !isTablet;
+  const hasSidePanel = sheetHeight !== undefined && isTablet;
+  // The bottom bar holds the banner or the snackbar, so it is kept for subscribers too.
+  const bottom = hasBottomSheet ? sheetHeight : sizes.adBanner + insets.bottom;
+  const left = hasSidePanel ? sizes.sidePanel : insets.left;
+  const layout = useMemo(
+    () => ({
+      size: { width, height },
+      padding: { top: insets.top, right: insets.right, bottom, left },
+    }),
+    [width, height, insets.top, insets.right, bottom, left]
+  );
+
+  return (
+    <View
+      style={styles.screen}
+      onLayout={(event) => setSize(event.nativeEvent.layout)}
+    >
+      <MapLayer layout={layout} />
+      <CircleHandles isInteractive={isFocused} />
+      {isFocused && (
+        <>
+          <View style={[styles.overlay, layout.padding]}>
+            <Crosshair />
+            {!hasBottomSheet && <BottomControls />}
+            <TopControls />
+          </View>
+          {!hasBottomSheet && <AdBar left={left} />}
+        </>
+      )}
+      {children}
+      <View style={[styles.overlay, { left }]}>
+        <NotificationHost
+          bottomOffset={hasBottomSheet ? bottom + sizes.mapLogo : insets.bottom}
+        />
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  screen: { flex: 1, overflow: 'hidden', backgroundColor: colors.background },
+  overlay: { ...StyleSheet.absoluteFill, pointerEvents: 'box-none' },
+}));

@@ -1,0 +1,44 @@
+import { act, fireEvent, screen, within } from 'expo-router/testing-library';
+
+/** Runs the timers that are due within `durationMs`, and their promises. */
+export async function advanceTime(durationMs = 0): Promise<void> {
+  await act(() => jest.advanceTimersByTimeAsync(durationMs));
+  // The renders above may have scheduled a navigation.
+  await act(() => jest.advanceTimersByTimeAsync(0));
+}
+
+/** Runs `action`, then lets the app finish what it started. */
+export async function runAction(action: () => unknown): Promise<void> {
+  await act(async () => void action());
+  await advanceTime();
+}
+
+export async function press(name: string | RegExp): Promise<void> {
+  fireEvent.press(screen.getByRole('button', { name }));
+  await advanceTime();
+}
+
+/** Picks a segment, swatch or map style. */
+export async function choose(name: string): Promise<void> {
+  fireEvent.press(screen.getByRole('radio', { name }));
+  await advanceTime();
+}
+
+export async function toggle(name: string): Promise<void> {
+  const control = screen.getByRole('switch', { name });
+  fireEvent(control, 'valueChange', !(control.props.value ?? control.props.on));
+  await advanceTime();
+}
+
+export async function fill(label: string, text: string): Promise<void> {
+  fireEvent.changeText(screen.getByLabelText(label), text);
+  await advanceTime();
+}
+
+/** Presses a button of the open dialog. */
+export async function confirm(name: string): Promise<void> {
+  fireEvent.press(
+    within(screen.getByTestId('dialog')).getByRole('button', { name })
+  );
+  await advanceTime();
+}
