@@ -5,6 +5,13 @@ export class MemoryStorage implements KeyValueStorage {
   shouldFailRead = (key: string) => false;
   shouldFailWrite = (key: string) => false;
 
+  /** Returns what a launch after a crash at this moment would find. */
+  clone(): MemoryStorage {
+    const copy = new MemoryStorage();
+    this.entries.forEach((value, key) => copy.entries.set(key, value));
+    return copy;
+  }
+
   async getAllKeys() {
     return [...this.entries.keys()];
   }

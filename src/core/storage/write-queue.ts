@@ -18,6 +18,8 @@ export interface WriteQueue {
    * whether everything is stored. Never rejects.
    */
   flushWrites(): Promise<boolean>;
+  /** True while the last write to `key` has failed and awaits its retry. */
+  hasFailedWrite(key: string): boolean;
 }
 
 interface WriteQueueOptions {
@@ -91,5 +93,9 @@ export function createWriteQueue({
     return startWrites();
   }
 
-  return { enqueueWrite, flushWrites };
+  return {
+    enqueueWrite,
+    flushWrites,
+    hasFailedWrite: (key) => failedWrites.has(key),
+  };
 }

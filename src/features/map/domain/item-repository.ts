@@ -30,10 +30,11 @@ export interface ItemWriter {
   flushWrites(): Promise<boolean>;
   /**
    * Stores all or none of the `items` whose ids are new, and resolves with
-   * them. Calls must not overlap.
+   * them. `skippedIds` may grow during the call. Calls must not overlap.
    */
   importItems(
     items: readonly MapItem[],
+    skippedIds: ReadonlySet<string>,
     options: TaskOptions
   ): Promise<Result<readonly MapItem[] | 'cancelled', Message>>;
 }

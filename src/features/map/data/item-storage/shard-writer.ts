@@ -57,6 +57,7 @@ export class ShardWriter implements ItemWriter {
 
   async importItems(
     items: readonly MapItem[],
+    skippedIds: ReadonlySet<string>,
     options: TaskOptions
   ): Promise<Result<readonly MapItem[] | 'cancelled', Message>> {
     const { table, generateId } = this.options;
@@ -67,7 +68,7 @@ export class ShardWriter implements ItemWriter {
 
     const addItem = (item: MapItem): void => {
       const slot = table.getSlot(item.id);
-      if (slot.item) return;
+      if (slot.item || skippedIds.has(item.id)) return;
       slot.item = item;
       slot.importId = importId;
       shards.add(slot.shard);
@@ -116,7 +117,12 @@ export class ShardWriter implements ItemWriter {
 
   private writeJournal(key: string, value: string | null): Promise<boolean> {
     this.options.queue.enqueueWrite(key, () => value);
-    return this.options.queue.flushWrites();
+    return this.waitForWrite(key);
+  }
+
+  private async waitForWrite(key: string): Promise<boolean> {
+    await this.options.queue.flushWrites();
+    return !this.options.queue.hasFailedWrite(key);
   }
 
   private async writeShards(
@@ -126,7 +132,7 @@ export class ShardWriter implements ItemWriter {
     for (const [index, shard] of shards.entries()) {
       if (signal?.aborted) break;
       this.enqueueShard(shard);
-      if (!(await this.options.queue.flushWrites())) return 'failed';
+      if (!(await this.waitForWrite(shard.key))) return 'failed';
       onProgress?.((index + 1) / shards.length);
     }
     return signal?.aborted ? 'cancelled' : 'completed';

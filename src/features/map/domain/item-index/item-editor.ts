@@ -78,7 +78,11 @@ export class ItemEditor {
     options: TaskOptions
   ): Promise<Result<TaskOutcome, Message>> {
     return this.enqueueTask(async (supersededIds) => {
-      const result = await this.writer.importItems(items, options);
+      const result = await this.writer.importItems(
+        items,
+        supersededIds,
+        options
+      );
       return result.asyncMap(async (newItems): Promise<TaskOutcome> => {
         if (newItems === 'cancelled') return newItems;
         await forEachInSlices(newItems, (item) => {
