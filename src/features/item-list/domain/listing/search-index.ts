@@ -1,11 +1,16 @@
 import type { LatLng } from '@/core/geo/lat-lng';
 import { getDistanceMeters } from '@/core/geo/sphere';
-import { mapInSlices, type TaskOptions } from '@/core/scheduling/time-slicing';
+import {
+  forEachInSlices,
+  mapInSlices,
+  type TaskOptions,
+} from '@/core/scheduling/time-slicing';
 import {
   getItemPosition,
   type MapItem,
 } from '@/features/map/domain/models/map-item';
 
+import { scaleProgress } from '../scale-progress';
 import { getNaturalSortKey, normalizeSearchText } from './label-text';
 import { sortInSlices } from './sort-in-slices';
 
@@ -21,11 +26,16 @@ export interface SearchIndexOptions {
   readonly getTitle: (item: MapItem) => string;
 }
 
-/** Items in list order, with their normalised titles at the same indexes. */
 export interface SearchIndex {
+  /** In list order. */
   readonly items: readonly MapItem[];
-  readonly searchTexts: readonly string[];
+  /** Every normalised title, so that a search is one native scan. */
+  readonly text: string;
+  /** For each item, the offset in `text` at which the next title starts. */
+  readonly endOffsets: readonly number[];
 }
+
+const TITLE_SEPARATOR = '\0';
 
 interface SortEntry {
   readonly item: MapItem;
@@ -35,9 +45,6 @@ interface SortEntry {
   /** Computed at the first tie. */
   nameKey: string | undefined;
 }
-
-/** The share of the work that is done before sorting starts. */
-const NORMALIZATION_SHARE = 0.25;
 
 /** Sorts `items` and normalises their titles, yielding to the UI. */
 export async function buildSearchIndex(
@@ -53,33 +60,41 @@ export async function buildSearchIndex(
       rank: getRank(item, options),
       nameKey: undefined,
     }),
-    (fraction) => onProgress?.(fraction * NORMALIZATION_SHARE)
+    scaleProgress(onProgress, 0, 0.25)
   );
   const sortedEntries = await sortInSlices(
     entries,
     compareEntries,
-    (fraction) =>
-      onProgress?.(NORMALIZATION_SHARE + fraction * (1 - NORMALIZATION_SHARE))
+    scaleProgress(onProgress, 0.25, 1)
   );
-  return {
-    items: sortedEntries.map((entry) => entry.item),
-    searchTexts: sortedEntries.map((entry) => entry.searchText),
-  };
+  const sortedItems: MapItem[] = [];
+  const titles: string[] = [];
+  const endOffsets: number[] = [];
+  let offset = 0;
+  await forEachInSlices(sortedEntries, ({ item, searchText }) => {
+    offset += searchText.length + TITLE_SEPARATOR.length;
+    sortedItems.push(item);
+    titles.push(searchText);
+    endOffsets.push(offset);
+  });
+  return { items: sortedItems, text: titles.join(TITLE_SEPARATOR), endOffsets };
 }
 
 /** Returns the items whose title contains `query`, in list order. */
 export function searchItems(
-  { items, searchTexts }: SearchIndex,
+  { items, text, endOffsets }: SearchIndex,
   query: string
 ): readonly MapItem[] {
   const searchText = normalizeSearchText(query).trim();
   if (searchText === '') return items;
   const matches: MapItem[] = [];
-  for (let index = 0; index < searchTexts.length; index += 1) {
-    if (searchTexts[index]?.includes(searchText)) {
-      const item = items[index];
-      if (item) matches.push(item);
-    }
+  let index = 0;
+  let offset = text.indexOf(searchText);
+  while (offset >= 0) {
+    while ((endOffsets[index] ?? Infinity) <= offset) index += 1;
+    const item = items[index];
+    if (item) matches.push(item);
+    offset = text.indexOf(searchText, endOffsets[index]);
   }
   return matches;
 }

@@ -1,0 +1,1 @@
+export { CoverageSheet as default } from '@/features/item-list/presentation/coverage-sheet';

@@ -1,0 +1,33 @@
+import Check from 'lucide-react-native/icons/check';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Icon } from '@/core/components/icon';
+import { createStyles } from '@/core/theme/create-styles';
+
+/** Decorative: the row around it carries `aria-checked`. */
+export function CheckMark({
+  isChecked,
+}: {
+  readonly isChecked: boolean;
+}): ReactNode {
+  const styles = useStyles();
+  return (
+    <View style={[styles.ring, isChecked && styles.checked]}>
+      {isChecked && <Icon icon={Check} color="onPrimary" size="iconSmall" />}
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors, radii, sizes }) => ({
+  ring: {
+    width: sizes.iconLarge,
+    height: sizes.iconLarge,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.full,
+    borderWidth: sizes.hairline,
+    borderColor: colors.textSecondary,
+  },
+  checked: { borderColor: colors.primary, backgroundColor: colors.primary },
+}));

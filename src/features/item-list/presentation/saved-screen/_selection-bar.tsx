@@ -1,0 +1,100 @@
+import Blend from 'lucide-react-native/icons/blend';
+import CirclePlus from 'lucide-react-native/icons/circle-plus';
+import Palette from 'lucide-react-native/icons/palette';
+import Radius from 'lucide-react-native/icons/radius';
+import Trash from 'lucide-react-native/icons/trash-2';
+import { type ComponentProps, type ReactNode, useState } from 'react';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
+
+import { ActionTile } from '@/core/components/action-tile';
+import { useTranslate } from '@/core/i18n/use-translate';
+import { useBackButton } from '@/core/navigation/use-back-button';
+import { createStyles } from '@/core/theme/create-styles';
+import { useTheme } from '@/core/theme/theme';
+
+import { SelectionDialog, type SelectionDialogName } from './_selection-dialog';
+import type { Selection } from './_use-selection';
+import { useSelectionActions } from './_use-selection-actions';
+
+/** One row of actions. It scrolls sideways rather than cover the list. */
+export function SelectionBar({
+  selection,
+}: {
+  readonly selection: Selection;
+}): ReactNode {
+  const t = useTranslate();
+  const styles = useStyles();
+  const actions = useSelectionActions(selection);
+  const [dialogName, setDialogName] = useState<SelectionDialogName>();
+  const hasNoCircle = selection.circles.length === 0;
+  const isEmpty = selection.itemCount === 0;
+  useBackButton(selection.end);
+
+  return (
+    <>
+      <ScrollView
+        horizontal
+        keyboardShouldPersistTaps="handled"
+        showsHorizontalScrollIndicator={false}
+        style={styles.bar}
+        contentContainerStyle={styles.tiles}
+      >
+        <BarTile
+          icon={Blend}
+          label={t('selection.coverage')}
+          isDisabled={hasNoCircle}
+          onPress={actions.openCoverage}
+        />
+        <BarTile
+          icon={Palette}
+          label={t('selection.recolor')}
+          isDisabled={isEmpty}
+          onPress={() => setDialogName('recolor')}
+        />
+        <BarTile
+          icon={Radius}
+          label={t('selection.setRadius')}
+          isDisabled={hasNoCircle}
+          onPress={() => setDialogName('setRadius')}
+        />
+        <BarTile
+          icon={CirclePlus}
+          label={t('selection.drawCircles')}
+          isDisabled={selection.markers.length === 0}
+          onPress={() => setDialogName('drawCircles')}
+        />
+        <BarTile
+          icon={Trash}
+          label={t('common.delete')}
+          tone="danger"
+          isDisabled={isEmpty}
+          onPress={() => void actions.confirmAndDelete()}
+        />
+      </ScrollView>
+      {dialogName && (
+        <SelectionDialog
+          name={dialogName}
+          selection={selection}
+          onClose={() => setDialogName(undefined)}
+        />
+      )}
+    </>
+  );
+}
+
+function BarTile(props: ComponentProps<typeof ActionTile>): ReactNode {
+  const { sizes, spacing } = useTheme();
+  const width =
+    (sizes.badgeLarge + spacing.xs) * useWindowDimensions().fontScale;
+  return (
+    <View style={[useStyles().tile, { width }]}>
+      <ActionTile tone="tonal" {...props} />
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ spacing }) => ({
+  bar: { flexGrow: 0, marginHorizontal: -spacing.lg },
+  tiles: { flexGrow: 1, gap: spacing.xs, paddingHorizontal: spacing.lg },
+  tile: { flexGrow: 1, flexDirection: 'row' },
+}));

@@ -1,0 +1,84 @@
+import type { ReactNode } from 'react';
+
+import { AppDialog } from '@/core/components/app-dialog';
+import { AppText } from '@/core/components/app-text';
+import { Button } from '@/core/components/button';
+import { useTranslate } from '@/core/i18n/use-translate';
+import { SwatchPicker } from '@/features/map/presentation/components/swatch-picker';
+import { useSettings } from '@/features/settings/presentation/settings-context';
+
+import { RadiusDialog } from './_radius-dialog';
+import type { Selection } from './_use-selection';
+import { useSelectionActions } from './_use-selection-actions';
+
+export type SelectionDialogName = 'recolor' | 'setRadius' | 'drawCircles';
+
+const INITIAL_RADIUS_BY_UNIT = { mi: '1', km: '1', ft: '1000' } as const;
+
+interface SelectionDialogProps {
+  readonly name: SelectionDialogName;
+  readonly selection: Selection;
+  readonly onClose: () => void;
+}
+
+export function SelectionDialog({
+  name,
+  selection,
+  onClose,
+}: SelectionDialogProps): ReactNode {
+  const t = useTranslate();
+  const actions = useSelectionActions(selection);
+  const unit = useSettings((settings) => settings.defaultUnit);
+  const defaultRadius = { radiusValue: INITIAL_RADIUS_BY_UNIT[unit], unit };
+  const { circles, markers } = selection;
+
+  switch (name) {
+    case 'recolor':
+      return (
+        <AppDialog
+          title={t('selection.recolor')}
+          onDismiss={onClose}
+          actions={
+            <Button
+              label={t('common.cancel')}
+              tone="neutral"
+              onPress={onClose}
+            />
+          }
+        >
+          <AppText color="textSecondary">
+            {t('selection.recolorBody', { items: actions.itemCountText })}
+          </AppText>
+          <SwatchPicker
+            value={undefined}
+            onChange={(color) => {
+              onClose();
+              void actions.recolorItems(color);
+            }}
+          />
+        </AppDialog>
+      );
+    case 'setRadius':
+      return (
+        <RadiusDialog
+          title={t('selection.setRadius')}
+          body={t('selection.setRadiusBody', {
+            items: t('item.circleCount', { count: circles.length }),
+          })}
+          initialRadius={circles[0] ?? defaultRadius}
+          onConfirm={(radius) => void actions.setRadius(radius)}
+          onClose={onClose}
+        />
+      );
+    case 'drawCircles':
+      return (
+        <RadiusDialog
+          title={t('selection.drawCircles')}
+          body={t('selection.drawCirclesBody', { count: markers.length })}
+          initialRadius={defaultRadius}
+          onConfirm={(radius) => void actions.drawCircles(radius)}
+          onClose={onClose}
+        />
+      );
+  }
+}

@@ -1,0 +1,68 @@
+import fc from 'fast-check';
+
+import type { LatLng } from '@/core/geo/lat-lng';
+import { computeCoverage } from '@/features/item-list/domain/coverage/compute-coverage';
+import type { Circle } from '@/features/map/domain/models/map-item';
+import { buildCircle } from '@test/support/item-builders';
+
+import {
+  bearingArbitrary,
+  createUniformArbitrary,
+  getReferenceDestination,
+  positionArbitrary,
+  SPHERE_RADIUS_METERS,
+} from './arbitraries';
+
+export interface Disc {
+  readonly center: LatLng;
+  readonly meters: number;
+}
+
+export function buildDiscCircle({ center, meters }: Disc): Circle {
+  return buildCircle({
+    centerLat: center.lat,
+    centerLng: center.lng,
+    radiusValue: String(meters / 1000),
+    unit: 'km',
+  });
+}
+
+export async function measureDiscs(discs: readonly Disc[]) {
+  const coverage = (await computeCoverage(discs.map(buildDiscCircle), []))!;
+  return {
+    union: coverage.unionSquareMeters,
+    common: coverage.commonArea?.squareMeters ?? 0,
+    outline: coverage.commonArea?.outline,
+  };
+}
+
+export function getDiscArea(meters: number): number {
+  const halfAngle = meters / SPHERE_RADIUS_METERS / 2;
+  return Math.PI * (2 * SPHERE_RADIUS_METERS * Math.sin(halfAngle)) ** 2;
+}
+
+/** Discs of up to `scale` metres, within `spread * scale` of one position. */
+export function createClusterArbitrary(
+  scaleArbitrary: fc.Arbitrary<number>,
+  spread: number,
+  maxLength: number
+): fc.Arbitrary<{ origin: LatLng; discs: Disc[] }> {
+  const memberArbitrary = fc.tuple(
+    createUniformArbitrary(0, spread),
+    bearingArbitrary,
+    createUniformArbitrary(0.4, 1)
+  );
+  return fc
+    .tuple(
+      positionArbitrary,
+      scaleArbitrary,
+      fc.array(memberArbitrary, { minLength: 2, maxLength, size: 'max' })
+    )
+    .map(([origin, scale, members]) => ({
+      origin,
+      discs: members.map(([offset, bearing, size]) => ({
+        center: getReferenceDestination(origin, offset * scale, bearing),
+        meters: size * scale,
+      })),
+    }));
+}
