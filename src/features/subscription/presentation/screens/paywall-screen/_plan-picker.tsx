@@ -38,10 +38,13 @@ export function PlanPicker({
   return (
     <View role="radiogroup" aria-label={t('paywall.plans')} style={styles.row}>
       {offers.map(({ plan, displayPrice }) => (
-        // The card's text is its accessible name, so that it includes the price.
         <Touchable
           key={plan}
           role="radio"
+          aria-label={t(`plan.${plan}.name`)}
+          accessibilityValue={{
+            text: `${displayPrice} ${t(`plan.${plan}.period`)}`,
+          }}
           aria-checked={plan === selectedPlan}
           disabled={isDisabled}
           onPress={() => {

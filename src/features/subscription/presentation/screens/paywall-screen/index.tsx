@@ -7,7 +7,11 @@ import {
   useWindowDimensions,
   View,
 } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import {
+  SafeAreaProvider,
+  useSafeAreaFrame,
+  useSafeAreaInsets,
+} from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
 import { AppText } from '@/core/components/app-text';
@@ -32,10 +36,20 @@ const OFFER_HEIGHT = 610;
 const MAX_CONTENT_WIDTH = 480;
 
 export function PaywallScreen(): ReactNode {
+  // iOS presents a sheet, whose frame and insets differ from the window's.
+  return (
+    <SafeAreaProvider>
+      <Paywall />
+    </SafeAreaProvider>
+  );
+}
+
+function Paywall(): ReactNode {
   const t = useTranslate();
   const styles = useStyles();
   const { spacing, maxChromeFontScale } = useTheme();
   const insets = useSafeAreaInsets();
+  const frameHeight = useSafeAreaFrame().height;
   const windowHeight = useWindowDimensions().height;
   const scrollRef = useRef<ScrollView>(null);
   const viewHeightRef = useRef(0);
@@ -76,11 +90,15 @@ export function PaywallScreen(): ReactNode {
   }
 
   const heroHeight = Math.min(
-    Math.max(windowHeight - insets.bottom - OFFER_HEIGHT, HERO_HEIGHT.min),
+    Math.max(frameHeight - insets.bottom - OFFER_HEIGHT, HERO_HEIGHT.min),
     HERO_HEIGHT.max
   );
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={Math.max(windowHeight - frameHeight, 0)}
+      style={styles.screen}
+    >
       <View style={styles.screen}>
         <View style={[styles.close, { top: insets.top + spacing.md }]}>
           <IconButton icon={X} label={t('common.close')} onPress={goBack} />

@@ -1,0 +1,134 @@
+import { renderApp } from '@test/support/render-app';
+import {
+  choose,
+  fill,
+  press,
+  runAction,
+  toggle,
+} from '@test/support/user-actions';
+import { fireEvent, screen } from 'expo-router/testing-library';
+import * as WebBrowser from 'expo-web-browser';
+
+jest.mock('expo-web-browser', () => ({
+  openBrowserAsync: jest.fn(async () => ({})),
+}));
+
+async function openPaywall() {
+  const { subscription } = await renderApp();
+  await press(/See plans/);
+  return {
+    ...subscription,
+    findRequest: (path: string) =>
+      subscription.server.requests.find((request) => request.path === path),
+  };
+}
+
+it('shows the prices, the saving and the terms of the chosen plan', async () => {
+  await openPaywall();
+  expect(screen.getByText('Save 44%')).toBeVisible();
+  expect(screen.getByText(/^Renews at \$19.99 a year/)).toBeVisible();
+
+  await choose('Monthly');
+
+  expect(screen.getByText(/^Renews at \$2.99 a month/)).toBeVisible();
+});
+
+it('loads the plans again after a failure', async () => {
+  const { subscription } = await renderApp();
+  subscription.server.faults.set('/plans', 'unreachable');
+  await press(/See plans/);
+  subscription.server.faults.clear();
+
+  await press('Try again');
+
+  expect(screen.getByText('$19.99')).toBeVisible();
+});
+
+it('returns to a half-filled Circle Editor after a purchase', async () => {
+  await renderApp();
+  await press('Add circle');
+  await fill('Label', 'Draft');
+  await toggle('Follow my location');
+
+  await press('Subscribe');
+  await press('Continue');
+
+  expect(screen.getByLabelText('Label')).toHaveDisplayValue('Draft');
+  expect(screen.queryByLabelText('Needs Premium')).toBeNull();
+});
+
+it('starts no checkout with a malformed e-mail', async () => {
+  const { findRequest } = await openPaywall();
+  await fill('E-mail', 'name@');
+
+  await press('Subscribe');
+
+  expect(screen.getByText(/^Enter an e-mail address/)).toBeVisible();
+  expect(findRequest('/checkout')).toBeUndefined();
+});
+
+it('shows the e-mail back, and saves a correction', async () => {
+  const { findRequest } = await openPaywall();
+  await fill('E-mail', 'Nmae@example.com');
+  await press('Subscribe');
+  expect(screen.getByText('nmae@example.com')).toBeVisible();
+
+  await press('Change e-mail');
+  await fill('E-mail', 'name@example.com');
+  await press('Save e-mail');
+
+  expect(screen.getByText('name@example.com')).toBeVisible();
+  expect(findRequest('/subscription/email')?.body).toMatchObject({
+    email: 'name@example.com',
+  });
+});
+
+it('keeps the typed e-mail, and drops the failure, when it reopens', async () => {
+  const { store } = await openPaywall();
+  store.outcome = 'declined';
+  await fill('E-mail', 'name@example.com');
+  await press('Subscribe');
+  expect(screen.getByText(/didn’t go through/)).toBeVisible();
+
+  await press('Close');
+  await press(/See plans/);
+
+  expect(screen.queryByText(/didn’t go through/)).toBeNull();
+  expect(screen.getByLabelText('E-mail')).toHaveDisplayValue(
+    'name@example.com'
+  );
+});
+
+it('shows the e-mail of a pending purchase that clears after it closed', async () => {
+  const { store, server } = await openPaywall();
+  store.outcome = 'pending';
+  await fill('E-mail', 'name@example.com');
+  await press('Subscribe');
+  await press('Continue');
+
+  await runAction(() => server.setStatus('active'));
+  await press('View');
+
+  expect(screen.getByText('name@example.com')).toBeVisible();
+});
+
+it('goes back to the plans from a pending purchase', async () => {
+  const { store, server } = await openPaywall();
+  store.outcome = 'pending';
+  await press('Subscribe');
+
+  await press('Back to plans');
+
+  expect(screen.getByRole('button', { name: 'Subscribe' })).toBeVisible();
+  expect(server.listeners.size).toBe(0);
+});
+
+it.each(['Terms', 'Privacy'])("opens the server's %s page", async (name) => {
+  const { apiUrl } = await openPaywall();
+
+  fireEvent.press(screen.getByRole('link', { name }));
+
+  expect(WebBrowser.openBrowserAsync).toHaveBeenLastCalledWith(
+    `${apiUrl}/${name.toLowerCase()}`
+  );
+});
