@@ -1,0 +1,56 @@
+import { expect, test } from './support/fixtures';
+
+const LARGE_CHANGE_TIMEOUT_MS = 60_000;
+
+test('Delete all removes 100,000 items, and Undo restores them', async ({
+  app,
+  page,
+}) => {
+  const getConfirmationTitle = async () => {
+    await app.press('Delete all circles and markers');
+    return page.getByRole('dialog').getByRole('heading').innerText();
+  };
+  await app.open({ seed: 'large' });
+  await app.press('Settings');
+  const expectedTitle = await getConfirmationTitle();
+  const counts = expectedTitle.replaceAll(',', '').match(/\d+/g)!.map(Number);
+  expect(counts[0] + counts[1]).toBe(100_000);
+
+  await app.confirm('Delete all');
+  await app.getButton('Undo').click({ timeout: LARGE_CHANGE_TIMEOUT_MS });
+
+  expect(await getConfirmationTitle()).toBe(expectedTitle);
+});
+
+test('Delete all is permanent after a restart', async ({ app }) => {
+  await app.open({ seed: 'sample' });
+  await app.press('Settings');
+  await app.press('Delete all circles and markers');
+  await app.confirm('Delete all');
+
+  await app.restart({ seed: undefined });
+
+  await expect(app.getText(/^Long-press to drop a marker/)).toBeVisible();
+});
+
+test.describe('on a German device', () => {
+  test.use({ locale: 'de-DE' });
+
+  test('the map opens on Berlin', async ({ app, map }) => {
+    await app.open();
+
+    expect(await map.getCamera()).toMatchObject({
+      lat: expect.closeTo(52.5, 0),
+      lng: expect.closeTo(13.4, 0),
+    });
+  });
+
+  test('a new circle is in km, with German separators', async ({ app }) => {
+    await app.open();
+
+    await app.press('Add circle');
+    await app.getField('Radius').fill('20,5');
+
+    await expect(app.getText('Area 1.320,254 km²')).toBeVisible();
+  });
+});

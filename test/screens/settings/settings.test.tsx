@@ -1,0 +1,142 @@
+import { buildCircle, buildMarker } from '@test/support/item-builders';
+import { renderApp } from '@test/support/render-app';
+import { readStoredSettings } from '@test/support/stored-settings';
+import {
+  advanceTime,
+  choose,
+  confirm,
+  press,
+  toggle,
+} from '@test/support/user-actions';
+import { screen } from 'expo-router/testing-library';
+
+import { SNACKBAR_TIMEOUT_MS } from '@/core/notifications/notification-store';
+import { SWATCH_COLORS } from '@/features/map/domain/models/swatch';
+
+const DELETE_ALL = 'Delete all circles and markers';
+
+jest.mock('expo-application', () => ({ nativeApplicationVersion: '3.2.1' }));
+
+async function renderSettings(options?: Parameters<typeof renderApp>[0]) {
+  const app = await renderApp(options);
+  await press('Settings');
+  return app;
+}
+
+it('gives a new circle the default unit, also after a restart', async () => {
+  const app = await renderSettings();
+
+  await choose('ft');
+  await app.restart();
+  await press('Add circle');
+
+  expect(screen.getByRole('radio', { name: 'ft' })).toBeChecked();
+});
+
+it('gives only new markers the default colour', async () => {
+  const marker = buildMarker({ lat: 51.51 });
+  const app = await renderSettings({ items: [marker] });
+
+  await choose('Teal');
+  await press('Back');
+  await app.longPressMap();
+
+  expect(app.map.props.markers.map(({ color }) => color).sort()).toEqual([
+    SWATCH_COLORS.teal,
+    marker.color,
+  ]);
+});
+
+it('opens the Paywall from the locked fill switch, and keeps fill on', async () => {
+  const app = await renderSettings();
+  expect(screen.getByLabelText('Needs Premium')).toBeOnTheScreen();
+
+  await toggle('Circle fill');
+
+  expect(screen).toHavePathname('/paywall');
+  expect((await readStoredSettings(app.storage)).fillEnabled).not.toBe(false);
+});
+
+it.each(['active', 'grace'] as const)(
+  'keeps fill off across a restart with status %s',
+  async (entitlement) => {
+    const app = await renderSettings({ entitlement, items: [buildCircle()] });
+
+    await toggle('Circle fill');
+    await app.restart();
+
+    expect(app.map.props.circles[0].fillColor).toMatch(/00$/);
+  }
+);
+
+it('shows a setting that could not be saved', async () => {
+  const app = await renderSettings();
+  app.storage.shouldFailWrite = () => true;
+
+  await choose('ft');
+
+  expect(screen.getByText(/Couldn't save your changes/)).toBeOnTheScreen();
+});
+
+it('shows the consent notice and the installed version', async () => {
+  await renderSettings();
+
+  expect(screen.getByText(/The free plan shows a banner/)).toBeOnTheScreen();
+  expect(screen.getByText('3.2.1')).toBeOnTheScreen();
+});
+
+it("shows a package's licence text", async () => {
+  await renderSettings();
+
+  await press('Open-source licences');
+  await press(/^abort-controller/);
+
+  expect(screen.getByText(/Permission is hereby granted/)).toBeOnTheScreen();
+});
+
+describe(DELETE_ALL, () => {
+  const items = [buildCircle(), buildCircle(), buildMarker()];
+
+  it('is disabled when nothing is saved', async () => {
+    await renderSettings();
+
+    expect(screen.getByRole('button', { name: DELETE_ALL })).toBeDisabled();
+  });
+
+  it('gives the counts, and keeps the items on Cancel', async () => {
+    const app = await renderSettings({ items });
+
+    await press(DELETE_ALL);
+    expect(
+      screen.getByText('Delete 2 circles and 1 marker?')
+    ).toBeOnTheScreen();
+    await confirm('Cancel');
+
+    expect(await app.readItems()).toHaveLength(3);
+  });
+
+  it('deletes at once, and offers Undo for 5 seconds', async () => {
+    const app = await renderSettings({ items });
+
+    await press(DELETE_ALL);
+    await confirm('Delete all');
+    expect(await app.readItems()).toEqual([]);
+    expect(
+      screen.getByText('2 circles and 1 marker deleted')
+    ).toBeOnTheScreen();
+
+    await advanceTime(SNACKBAR_TIMEOUT_MS + 1000);
+    expect(screen.queryByRole('button', { name: 'Undo' })).toBeNull();
+  });
+
+  it('restores identical records with Undo on the map', async () => {
+    const app = await renderSettings({ items });
+    await press(DELETE_ALL);
+    await confirm('Delete all');
+
+    await press('Back');
+    await press('Undo');
+
+    expect(new Set(await app.readItems())).toEqual(new Set(items));
+  });
+});
