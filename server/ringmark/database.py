@@ -1,21 +1,34 @@
 """The database handle, column types and transaction helpers."""
 
 import sqlite3
-from collections.abc import Iterator
+from collections.abc import Iterator, Mapping, Sequence
 from contextlib import contextmanager
 from datetime import UTC, datetime
 from enum import StrEnum
 from pathlib import Path
+from typing import Any
 
 from flask import Flask
 from flask_migrate import Migrate
 from flask_sqlalchemy import SQLAlchemy
-from sqlalchemy import DateTime, Dialect, Enum, MetaData, Text, TypeDecorator, event, text
+from sqlalchemy import (
+    DateTime,
+    Dialect,
+    Enum,
+    Executable,
+    MetaData,
+    Text,
+    TypeDecorator,
+    event,
+    text,
+)
 from sqlalchemy.exc import IntegrityError
 from sqlalchemy.orm import DeclarativeBase, registry
 
 MIGRATIONS_DIRECTORY = Path(__file__).parent.parent / "migrations"
 SQLITE_BUSY_TIMEOUT_MS = 10_000
+POOL_SIZE = 8
+AUTOCOMMIT_BIND = "autocommit"
 
 
 class UtcDateTime(TypeDecorator[datetime]):
@@ -61,14 +74,25 @@ db = SQLAlchemy(model_class=Base, session_options={"expire_on_commit": False})
 
 
 def init_database(app: Flask, database_url: str) -> None:
-    app.config["SQLALCHEMY_DATABASE_URI"] = database_url
-    # Parameters include install ids and e-mails, which must stay out of logged exceptions.
-    app.config["SQLALCHEMY_ENGINE_OPTIONS"] = {"hide_parameters": True}
+    options = {
+        "url": database_url,
+        # Parameters include install ids and e-mails, which must stay out of logged exceptions.
+        "hide_parameters": True,
+        # An overflow connection is closed after one use, which costs more than waiting does.
+        "pool_size": POOL_SIZE,
+        "max_overflow": 0,
+    }
+    app.config["SQLALCHEMY_ENGINE_OPTIONS"] = options | {"pool_pre_ping": True}
+    app.config["SQLALCHEMY_BINDS"] = {
+        AUTOCOMMIT_BIND: options
+        | {"isolation_level": "AUTOCOMMIT", "skip_autocommit_rollback": True}
+    }
     db.init_app(app)
     Migrate(app, db, directory=str(MIGRATIONS_DIRECTORY))
     with app.app_context():
-        if db.engine.dialect.name == "sqlite":
-            event.listen(db.engine, "connect", configure_sqlite_connection)
+        for engine in db.engines.values():
+            if engine.dialect.name == "sqlite":
+                event.listen(engine, "connect", configure_sqlite_connection)
 
 
 def configure_sqlite_connection(connection: sqlite3.Connection, _record: object) -> None:
@@ -76,6 +100,12 @@ def configure_sqlite_connection(connection: sqlite3.Connection, _record: object)
     connection.execute("PRAGMA journal_mode = WAL")
     connection.execute("PRAGMA foreign_keys = ON")
     connection.execute("PRAGMA secure_delete = ON")
+
+
+def fetch_rows(query: Executable, parameters: Mapping[str, Any]) -> Sequence[Sequence[Any]]:
+    """Run one SELECT with no session, BEGIN or ROLLBACK, which cost more than a small query."""
+    with db.engines[AUTOCOMMIT_BIND].connect() as connection:
+        return connection.execute(query, parameters).all()
 
 
 @contextmanager

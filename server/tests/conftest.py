@@ -31,7 +31,6 @@ def empty_database_url(request, tmp_path_factory):
 def database_url(empty_database_url):
     with build_app(empty_database_url).app_context():
         upgrade()
-        db.engine.dispose()
     return empty_database_url
 
 
@@ -64,7 +63,8 @@ def app(database_url, stores, mailer, setting_overrides):
         with db.engine.begin() as connection:
             for table in reversed(db.metadata.sorted_tables):
                 connection.execute(table.delete())
-        db.engine.dispose()
+        for engine in db.engines.values():
+            engine.dispose()
 
 
 @pytest.fixture

@@ -14,9 +14,14 @@ MAX_ALT_TEXT_LENGTH = 150
 MAX_TEXT_LENGTH = 2048
 
 
-def clean_text(value: str | None) -> str:
+def require_text(value: object) -> str:
+    """A multipart request can put a file in any field."""
+    return value if isinstance(value, str) else ""
+
+
+def clean_text(value: object) -> str:
     """PostgreSQL rejects NUL in text."""
-    return (value or "").replace("\0", "").strip()
+    return require_text(value).replace("\0", "").strip()
 
 
 def create_text_field(
@@ -31,7 +36,9 @@ def create_text_field(
 
 class SignInForm(FlaskForm):  # type: ignore[misc]
     email = create_text_field(EmailField, "E-mail", "Enter your e-mail.", MAX_TEXT_LENGTH)
-    password = PasswordField("Password", [InputRequired("Enter your password.")])
+    password = PasswordField(
+        "Password", [InputRequired("Enter your password.")], filters=[require_text]
+    )
 
 
 class SearchForm(FlaskForm):  # type: ignore[misc]

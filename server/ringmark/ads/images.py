@@ -29,7 +29,8 @@ def encode_banner_image(upload: IO[bytes]) -> bytes:
         image = decode_image(data)
     except Image.DecompressionBombError:
         raise InvalidImageError(TOO_MANY_PIXELS_MESSAGE) from None
-    except (OSError, SyntaxError, ValueError):
+    # On a damaged file, Pillow also raises IndexError, MemoryError, TypeError and struct.error.
+    except Exception:
         raise InvalidImageError(UNREADABLE_MESSAGE) from None
     image.thumbnail(MAX_OUTPUT_SIZE)
     image.info.clear()
@@ -42,5 +43,5 @@ def decode_image(data: bytes) -> Image.Image:
     with Image.open(BytesIO(data), formats=ACCEPTED_FORMATS) as image:
         # Only the header has been read so far.
         if image.width * image.height > MAX_PIXEL_COUNT:
-            raise InvalidImageError(TOO_MANY_PIXELS_MESSAGE)
+            raise Image.DecompressionBombError(f"pixel count exceeds {MAX_PIXEL_COUNT}")
         return ImageOps.exif_transpose(image).convert("RGBA")

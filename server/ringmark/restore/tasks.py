@@ -1,5 +1,7 @@
 """Mails restore codes."""
 
+from typing import Any
+
 from celery import shared_task
 from flask import render_template
 from flask_mail import Message
@@ -10,15 +12,22 @@ from ringmark.mail import MailDeliveryError
 from ringmark.restore.codes import CODE_LIFETIME
 from ringmark.subscriptions.entitlements import has_restorable_subscription
 
+# `argsrepr` is what Celery's logs and monitors show in place of the arguments.
+REDACTION_OPTIONS: dict[str, Any] = {"argsrepr": "(redacted)"}
+
 
 def enqueue_restore_mail(email: str, code: str) -> None:
-    # `argsrepr` is what Celery's logs and monitors show in place of the arguments.
-    send_restore_code.apply_async(  # type: ignore[call-arg]
-        (email, code), argsrepr="(redacted)", expires=CODE_LIFETIME.total_seconds()
+    send_restore_code.apply_async(
+        (email, code), expires=CODE_LIFETIME.total_seconds(), **REDACTION_OPTIONS
     )
 
 
-@shared_task(autoretry_for=(MailDeliveryError,), retry_backoff=5, max_retries=5)
+@shared_task(
+    autoretry_for=(MailDeliveryError,),
+    retry_backoff=5,
+    max_retries=5,
+    retry_kwargs=dict(REDACTION_OPTIONS),
+)
 def send_restore_code(email: str, code: str) -> None:
     """Runs for every requested e-mail, and mails subscribers only."""
     if not has_restorable_subscription(email):

@@ -15,6 +15,7 @@
   --text-secondary: #5f6673;
   --background: #f4f4f8;
   --surface: #fff;
+  --raised-surface: #fff;
   --danger: #c9252f;
   --success: #12704a;
   --warning: #9a4a06;
@@ -32,6 +33,7 @@
     --text-secondary: #a3aab8;
     --background: #111318;
     --surface: #1c1f27;
+    --raised-surface: #343845;
     --danger: #ff8589;
     --success: #5fd4a0;
     --warning: #ffb870;

@@ -16,7 +16,7 @@
   font-weight: 600;
   text-decoration: none;
 }
-.tabs a[aria-current] { background: var(--surface) padding-box; color: var(--primary); }
+.tabs a[aria-current] { background: var(--raised-surface) padding-box; color: var(--primary); }
 
 .search { display: grid; grid-template-columns: 1fr auto; gap: 6px 8px; }
 .search .field { display: contents; }
@@ -41,7 +41,7 @@
 .counts { display: grid; grid-template-columns: 1fr 1fr; gap: 8px; }
 .counts .card { padding: 14px 16px; }
 .counts strong { display: block; margin-top: 8px; font-size: 1.75rem; letter-spacing: -0.02em; }
-.counts, .rows { font-variant-numeric: tabular-nums; }
+.counts { font-variant-numeric: tabular-nums; }
 
 .rows { margin: 0; padding: 0; overflow: hidden; list-style: none; }
 .rows > * + * { border-top: 1px solid var(--divider); }

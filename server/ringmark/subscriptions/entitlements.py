@@ -8,7 +8,7 @@ from uuid import UUID
 from sqlalchemy import Executable, bindparam, select
 
 from ringmark.clock import get_current_time
-from ringmark.database import db
+from ringmark.database import fetch_rows
 from ringmark.stores.base import PREMIUM_STATUSES, EntitlementStatus, Plan
 from ringmark.subscriptions.models import InstallLink, Subscription
 from ringmark.subscriptions.reconciliation import recheck_subscription
@@ -88,4 +88,4 @@ def find_best_subscription(
 def read_summaries(
     query: Executable, parameters: Mapping[str, Any]
 ) -> Sequence[SubscriptionSummary]:
-    return [SubscriptionSummary(*row) for row in db.session.execute(query, parameters)]
+    return [SubscriptionSummary(*row) for row in fetch_rows(query, parameters)]

@@ -1,3 +1,4 @@
+from io import BytesIO
 from uuid import uuid4
 
 import pytest
@@ -62,6 +63,11 @@ def test_wrong_credentials_get_one_message(browser, credentials):
 
     assert get_text(response, ".error") == "That e-mail and password don't match."
     assert not browser.is_signed_in()
+
+
+@pytest.mark.parametrize("field_name", ["email", "password"])
+def test_file_in_text_field_is_rejected(browser, field_name):
+    assert browser.sign_in(**{field_name: (BytesIO(b"x"), "x.txt")}).status_code == 422
 
 
 def test_attempts_are_limited_per_address(browser):

@@ -65,7 +65,8 @@ def test_database_failure_gives_503(app, api, client, monkeypatch):
         raise OperationalError(None, None, ConnectionRefusedError())
 
     with app.app_context(), monkeypatch.context() as patch:
-        patch.setattr(db.engine, "raw_connection", refuse_connection)
+        for engine in db.engines.values():
+            patch.setattr(engine, "raw_connection", refuse_connection)
         responses = [client.get("/health"), api.refresh(INSTALL_ID)]
 
     assert {get_error(response) for response in responses} == {(503, "service_unavailable")}

@@ -10,7 +10,7 @@
         {{ ui.render_csrf_field() }}
         {{ ui.render_field(
           form.image,
-          "PNG, JPEG, WebP or GIF, up to 5 MB and 25 megapixels. 1280 × 200 fits best.",
+          "1280 × 200 fits best. PNG, JPEG, WebP or GIF, up to 5 MB and 25 megapixels.",
           accept="image/png,image/jpeg,image/webp,image/gif",
           data_max_bytes=max_file_bytes,
           data_too_large_message=too_many_bytes_message,
