@@ -40,12 +40,19 @@ export function LaunchGate({ services, children }: LaunchGateProps): ReactNode {
     if (hasFonts) SplashScreen.hide();
   }, [hasFonts]);
 
+  // The settings come first, because the map opens on their camera.
+  async function retryLoad(): Promise<void> {
+    void subscription.entitlementStore.getState().refreshEntitlement();
+    await settingsStore.getState().loadSettings();
+    await map.itemStore.getState().loadItems();
+  }
+
   if (hasFonts && loadError) {
     return (
       <FailureScreen
         title={core.translate('map.loadFailed')}
         body={core.translate(loadError)}
-        onRetry={() => void map.itemStore.getState().loadItems()}
+        onRetry={() => void retryLoad()}
       />
     );
   }

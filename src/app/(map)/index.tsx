@@ -1,4 +1,1 @@
-/** The map with no sheet above it. */
-export default function NoSheet(): null {
-  return null;
-}
+export { NoSheet as default } from '@/features/map/presentation/screens/no-sheet';

@@ -5,7 +5,8 @@ export interface NumberSeparators {
 
 const SIGN_PATTERN = /^[-+−]/;
 const UNGROUPED_PATTERN = /^(\d*)(?:[.,](\d*))?$/;
-const GROUPED_INTEGER_PATTERN = /^[1-9]\d{0,2}(_\d{3})+$/;
+const GROUP_PATTERN = /^\d{3}$/;
+const LEADING_GROUP_PATTERN = /^[1-9]\d{0,2}$/;
 
 /**
  * Converts typed text to a plain decimal string such as `-1500.25`, or to
@@ -34,8 +35,10 @@ export function parseDecimalText(
 function removeGrouping(text: string, separators: NumberSeparators): string {
   const [integer = '', ...rest] = text.split(separators.decimal);
   const groups = integer.split(separators.grouping.replace(/\s/, ' '));
-  if (!GROUPED_INTEGER_PATTERN.test(groups.join('_'))) return text;
-  return [groups.join(''), ...rest].join(separators.decimal);
+  const isGrouped = groups.every((group, index) =>
+    (index === 0 ? LEADING_GROUP_PATTERN : GROUP_PATTERN).test(group)
+  );
+  return isGrouped ? [groups.join(''), ...rest].join(separators.decimal) : text;
 }
 
 /** Writes a plain decimal string with the device's separators. */
