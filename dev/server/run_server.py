@@ -35,7 +35,8 @@ class DevelopmentSettings(BaseSettings):
     data_directory: Path = Path(__file__).parent / ".data"
 
 
-def create_development_app(development: DevelopmentSettings) -> Flask:
+def create_development_app() -> Flask:
+    development = DevelopmentSettings()
     data_directory = development.data_directory.resolve()
     data_directory.mkdir(parents=True, exist_ok=True)
     origins = development.allowed_origins.split(",")
@@ -84,7 +85,7 @@ def seed_test_login() -> None:
 def main() -> None:
     logging.basicConfig()
     development = DevelopmentSettings()
-    app = create_development_app(development)
+    app = create_development_app()
     # The request log would bury the restore codes, and /dev/store's URLs hold install ids.
     logging.getLogger("werkzeug").setLevel(logging.WARNING)
     url = f"http://localhost:{development.port}"

@@ -13,6 +13,7 @@ MAX_OUTPUT_SIZE = (1280, 400)
 
 TOO_MANY_BYTES_MESSAGE = "This file is over 5 MB. Choose a smaller one."
 TOO_MANY_PIXELS_MESSAGE = "This image is over 25 megapixels. Choose a smaller one."
+TOO_THIN_MESSAGE = "This image is too thin to show as a banner. Choose another."
 UNREADABLE_MESSAGE = "This file isn't a readable image. Choose a PNG, JPEG, WebP or GIF."
 
 
@@ -29,10 +30,12 @@ def encode_banner_image(upload: IO[bytes]) -> bytes:
         image = decode_image(data)
     except Image.DecompressionBombError:
         raise InvalidImageError(TOO_MANY_PIXELS_MESSAGE) from None
-    # On a damaged file, Pillow also raises IndexError, MemoryError, TypeError and struct.error.
+    # On a damaged file, Pillow also raises IndexError, TypeError and struct.error.
     except Exception:
         raise InvalidImageError(UNREADABLE_MESSAGE) from None
     image.thumbnail(MAX_OUTPUT_SIZE)
+    if 0 in image.size:
+        raise InvalidImageError(TOO_THIN_MESSAGE)
     image.info.clear()
     output = BytesIO()
     image.save(output, "WEBP", quality=90)

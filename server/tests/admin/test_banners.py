@@ -12,6 +12,7 @@ BAD_FILES = {
     "svg": (b'<svg xmlns="http://www.w3.org/2000/svg"/>', "isn't a readable image"),
     "empty": (b"", "isn't a readable image"),
     "truncated": (create_image()[:-60], "isn't a readable image"),
+    "one-pixel-high": (create_image(size=(20000, 1)), "too thin"),
     "over-5-mb": (create_image().ljust(5 * 1024 * 1024 + 1), "over 5 MB"),
     "over-25-megapixels": (create_image(size=(5001, 5000), mode="1"), "over 25 megapixels"),
     "decompression-bomb": (create_image(size=(14000, 14000), mode="1"), "over 25 megapixels"),
