@@ -4,10 +4,9 @@ import { normalizeLongitude } from '@/core/geo/lat-lng';
 import { MAX_MERCATOR_LATITUDE } from '@/core/geo/mercator';
 import type { MapViewProps } from '@/features/map/domain/map-view';
 import {
+  applyLayout,
   type Camera,
   clampZoom,
-  getCenterPoint,
-  getPositionAt,
   type Padding,
   type Size,
   type Viewport,
@@ -84,14 +83,9 @@ export function createCameraStore(getProps: () => MapViewProps): CameraStore {
       },
       setPadding(padding) {
         const { viewport } = get();
-        const { camera, size } = viewport;
-        const center = getCenterPoint({ size, padding });
-        const { x, y } = getCenterPoint(viewport);
-        const position =
-          center.x === x && center.y === y
-            ? camera
-            : getPositionAt(viewport, center);
-        updateLayout({ padding, camera: { ...camera, ...position } });
+        if (JSON.stringify(padding) === JSON.stringify(viewport.padding))
+          return;
+        updateLayout(applyLayout(viewport, { size: viewport.size, padding }));
       },
       setSize: (size) => updateLayout({ size }),
     };

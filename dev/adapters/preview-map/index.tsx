@@ -35,10 +35,9 @@ export function createPreviewMapView(
       location.getSimulatedPosition
     );
 
-    const { top, right, bottom, left } = props.padding;
     useLayoutEffect(
-      () => setPadding({ top, right, bottom, left }),
-      [setPadding, top, right, bottom, left]
+      () => setPadding(props.padding),
+      [setPadding, props.padding]
     );
     useImperativeHandle(ref, () => ({ moveCamera: animateCamera }), [
       animateCamera,

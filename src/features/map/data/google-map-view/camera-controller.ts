@@ -1,8 +1,7 @@
 import type { MapViewHandle, MapViewProps } from '../../domain/map-view';
 import {
+  applyLayout,
   type Camera,
-  getCenterPoint,
-  getPositionAt,
   getScreenPoint,
   type Padding,
 } from '../../domain/models/viewport';
@@ -111,9 +110,8 @@ export function createCameraController(
       if (hasReportedStart && !move) return;
 
       // Both SDKs keep the camera's target, which shifts the tiles.
-      const center = getCenterPoint({ size: ZERO_SIZE, padding });
-      const target = { ...viewport.camera, ...getPositionAt(viewport, center) };
-      startMove({ target, durationMs: 0, isCompensation: true });
+      const { camera } = applyLayout(viewport, { size: ZERO_SIZE, padding });
+      startMove({ target: camera, durationMs: 0, isCompensation: true });
     },
 
     attachMap(readyMap) {

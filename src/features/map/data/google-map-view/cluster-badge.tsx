@@ -6,7 +6,7 @@ import { applyOpacity } from '@/core/theme/apply-opacity';
 import { createStyles } from '@/core/theme/create-styles';
 
 /** Formats `count` in at most four characters, rounded down: 999, 12k, 1M. */
-export function formatClusterCount(count: number): string {
+function formatClusterCount(count: number): string {
   if (count < 1e3) return String(count);
   if (count < 1e6) return `${Math.floor(count / 1e3)}k`;
   return `${Math.floor(count / 1e6)}M`;
