@@ -40,6 +40,7 @@ export const importExportText = {
     'Ringmark reads Y as latitude and X as longitude. Check that the places above look right.',
 
   'import.skipped': 'Will be skipped',
+  'import.skippedCount': '{count} will be skipped, as listed below',
   'import.changed': 'Will be changed',
   'import.rows': { one: 'Row {numbers}', other: 'Rows {numbers}' },
   'import.entries': { one: 'Entry {numbers}', other: 'Entries {numbers}' },

@@ -2,7 +2,7 @@ import type { TaskOptions } from '@/core/scheduling/time-slicing';
 
 import { ImportError, visitRanges } from './import-task';
 
-const RANGE_BYTE_COUNT = 16 * 1024;
+const RANGE_BYTE_COUNT = 4 * 1024;
 
 /**
  * Decodes UTF-8, the one encoding of the `TextDecoder` that Expo provides on

@@ -2,16 +2,23 @@ import { err, ok, type Result } from 'neverthrow';
 
 import { parseCoordinates } from '@/core/geo/coordinate-text';
 import type { Message } from '@/core/i18n/message';
-import type { TaskOptions } from '@/core/scheduling/time-slicing';
+import {
+  type TaskOptions,
+  yieldToEventLoop,
+} from '@/core/scheduling/time-slicing';
 
 import type { SourceFile } from '../file-access';
 import { getGeoLinkLabel } from '../geo-link';
 import { decodeText } from './decode-text';
 import { readGeoJson } from './features/read-geojson';
-import type { ImportContext, ImportPreview } from './import-plan';
+import {
+  getOpenChoice,
+  type ImportContext,
+  type ImportPreview,
+} from './import-plan';
 import { assertByteCount, createSubtask, ImportError } from './import-task';
 import { createPlanBuilder, type PlanBuilder } from './plan-builder';
-import { parseTable } from './table/parse-table';
+import { openTable } from './table/parse-table';
 import { planTable } from './table/plan-table';
 import type { Table, TableChoices } from './table/table';
 import { unzipKml } from './unzip-kml';
@@ -19,7 +26,6 @@ import { readXml } from './xml/read-xml';
 
 const DECODE_FRACTION = 0.15;
 const UNZIP_FRACTION = 0.15;
-const TABLE_PARSE_FRACTION = 0.4;
 const SIGNATURE_LENGTH = 8;
 const ZIP_SIGNATURE = /^PK(\x03\x04|\x05\x06)/;
 const LEGACY_WORKBOOK_SIGNATURE = /^\xd0\xcf\x11\xe0/;
@@ -42,7 +48,7 @@ export function readImportFile(
     const signature = String.fromCharCode(...bytes.slice(0, SIGNATURE_LENGTH));
     if (ZIP_SIGNATURE.test(signature)) {
       await readKmz(bytes, builder, task);
-      return finishPreview(builder);
+      return { plan: builder.getPlan() };
     }
     if (LEGACY_WORKBOOK_SIGNATURE.test(signature)) {
       throw new ImportError({ key: 'import.error.workbook' });
@@ -66,7 +72,7 @@ export function readImportFile(
     } else {
       return readTable(text, context, readTask);
     }
-    return finishPreview(builder);
+    return { plan: builder.getPlan() };
   });
 }
 
@@ -98,10 +104,8 @@ async function readTable(
   context: ImportContext,
   task: TaskOptions
 ): Promise<ImportPreview> {
-  const parseTask = createSubtask(task, 0, TABLE_PARSE_FRACTION);
-  const table = await parseTable(text, parseTask);
-  const planTask = createSubtask(task, TABLE_PARSE_FRACTION, 1);
-  return planTable(table, { columns: table.columns }, context, planTask);
+  const table = await openTable(text, createSubtask(task, 0, 0));
+  return planTable(table, { columns: table.columns }, context, task);
 }
 
 async function readKmz(
@@ -113,24 +117,23 @@ async function readKmz(
   const share = (1 - UNZIP_FRACTION) / files.length;
   for (const [index, bytes] of files.entries()) {
     const start = UNZIP_FRACTION + index * share;
+    // Small files never fill a slice, however many of them there are.
+    if (index > 0) await yieldToEventLoop();
+    task.onProgress?.(start);
     const text = await decodeText(bytes, createSubtask(task, start, start));
     await readXml(text, builder, createSubtask(task, start, start + share));
   }
-}
-
-function finishPreview(builder: PlanBuilder): ImportPreview {
-  const plan = builder.getPlan();
-  if (plan.items.length === 0 && plan.skips.length === 0) {
-    throw new ImportError({ key: 'import.error.noPlaces' });
-  }
-  return { plan };
 }
 
 async function catchImportError(
   readPreview: () => Promise<ImportPreview>
 ): Promise<PreviewResult> {
   try {
-    return ok(await readPreview());
+    const preview = await readPreview();
+    const { items, skips } = preview.plan;
+    return items.length + skips.length > 0 || getOpenChoice(preview)
+      ? ok(preview)
+      : err({ key: 'import.error.noPlaces' });
   } catch (error) {
     return err(
       error instanceof ImportError

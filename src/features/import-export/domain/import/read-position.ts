@@ -6,7 +6,6 @@ import type { SkipReason } from './import-plan';
 /** A position, or the reason to skip its record. */
 export type PositionReading = LatLng | SkipReason;
 
-const PLAIN_DECIMAL_PATTERN = /^-?\d+\.\d+$/;
 const WKT_POINT_PATTERN = /^\s*POINT ?Z? ?\(\s*(\S+)\s+([^\s)]+)[^)]*\)\s*$/i;
 const WKT_SHAPE_PATTERN = /^\s*(MULTI|LINESTRING|POLYGON|GEOMETRYCOLLECTION)/;
 
@@ -24,11 +23,11 @@ export function readPosition(
   latText: string,
   lngText: string
 ): PositionReading {
-  if (
-    PLAIN_DECIMAL_PATTERN.test(latText) &&
-    PLAIN_DECIMAL_PATTERN.test(lngText)
-  ) {
-    return validatePosition(Number(latText), Number(lngText));
+  // The fast path. A point rules out the empty and hexadecimal text that
+  // `Number` accepts.
+  if (latText.includes('.') && lngText.includes('.')) {
+    const position = validatePosition(Number(latText), Number(lngText));
+    if (position !== 'invalidPosition') return position;
   }
   const lat = parseDegrees(latText, 'lat');
   const lng = parseDegrees(lngText, 'lng');

@@ -57,6 +57,7 @@ export function PreviewPage({
     );
   }
 
+  const skippedCount = plan.skips.reduce((sum, { count }) => sum + count, 0);
   const isEmpty = !openChoice && plan.items.length === 0;
   const isOverLimit = circleCount + markerCount > MAX_FILE_ITEM_COUNT;
   const error = isOverLimit ? TOO_MANY_ITEMS : step.saveError;
@@ -100,6 +101,8 @@ export function PreviewPage({
         summary={getSummary()}
         fileName={step.fileName}
         items={openChoice ? [] : plan.items}
+        itemCount={openChoice ? 0 : circleCount + markerCount}
+        skippedCount={openChoice ? 0 : skippedCount}
       />
       {hasColumnQuestion && columnsCard}
       {tableSetup?.hasUnitlessRadius && (

@@ -25,6 +25,9 @@ interface SummaryCardProps {
   /** Unset for a link. */
   readonly fileName?: string;
   readonly items: readonly MapItem[];
+  /** Also counts the circles that are drawn around markers. */
+  readonly itemCount: number;
+  readonly skippedCount: number;
 }
 
 /** The counts, and the first items, so that a misread shows before saving. */
@@ -32,9 +35,12 @@ export function SummaryCard({
   summary,
   fileName,
   items,
+  itemCount,
+  skippedCount,
 }: SummaryCardProps): ReactNode {
   const { translate: t, locale } = useCoreServices();
   const styles = useStyles();
+  const sampleItems = items.slice(0, SAMPLE_ITEM_COUNT);
   useAnnouncement(summary);
 
   function describeItem(item: MapItem): string {
@@ -56,8 +62,13 @@ export function SummaryCard({
         <AppText variant="subhead" color="textSecondary">
           {fileName ?? t('import.fromLink')}
         </AppText>
+        {skippedCount > 0 && (
+          <AppText variant="subhead" color="danger">
+            {t('import.skippedCount', { count: skippedCount })}
+          </AppText>
+        )}
       </View>
-      {items.slice(0, SAMPLE_ITEM_COUNT).map((item) => (
+      {sampleItems.map((item) => (
         <Fragment key={item.id}>
           <Separator />
           <ListRow
@@ -67,11 +78,11 @@ export function SummaryCard({
           />
         </Fragment>
       ))}
-      {items.length > SAMPLE_ITEM_COUNT && (
+      {itemCount > sampleItems.length && (
         <>
           <Separator />
           <AppText variant="caption" color="textSecondary" style={styles.more}>
-            {t('import.moreItems', { count: items.length - SAMPLE_ITEM_COUNT })}
+            {t('import.moreItems', { count: itemCount - sampleItems.length })}
           </AppText>
         </>
       )}

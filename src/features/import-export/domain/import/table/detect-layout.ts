@@ -5,8 +5,11 @@ import { findColumns } from './column-names';
 import { countCoordinates, isPair } from './coordinate-cells';
 import { type Columns, isBlankRow, type Row, type TableLayout } from './table';
 
-/** On a tie the first wins: a comma also occurs in decimals and in names. */
-const DELIMITERS = ['\t', ';', '|', ','];
+/**
+ * On a tie the first wins: a comma also occurs in decimals and in names. Only
+ * the last reads a quoted cell that follows a comma and a space.
+ */
+const DELIMITERS = ['\t', ';', '|', ',', ', '];
 const SAMPLE_LENGTH = 64 * 1024;
 const SAMPLE_ROW_COUNT = 50;
 /** Outranks any layout whose position columns have no known names. */

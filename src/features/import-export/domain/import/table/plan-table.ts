@@ -2,10 +2,10 @@ import type { TaskOptions } from '@/core/scheduling/time-slicing';
 
 import { FORMULA_PATTERN } from '../../label-text';
 import type { ImportContext, ImportPreview } from '../import-plan';
-import { ImportError, visitValues } from '../import-task';
 import { createPlanBuilder } from '../plan-builder';
 import { readPosition, readPositionPair } from '../read-position';
 import { isLongitudeFirst } from './column-names';
+import { visitRows } from './parse-table';
 import { createRadiusReader, type RadiusReading } from './radius-cell';
 import { isBlankRow, type Row, type Table, type TableChoices } from './table';
 
@@ -18,31 +18,30 @@ export async function planTable(
   context: ImportContext,
   task: TaskOptions
 ): Promise<ImportPreview> {
-  const { rows, header, firstRowIndex, columnCount } = table;
-  const { lat, lng, label, radius, unit, color } = choices.columns;
+  const { header, columnCount } = table;
+  const { lat = -1, lng = -1, label, radius, unit, color } = choices.columns;
   const { id, zIndex, createdAt, updatedAt } = choices.columns;
   const builder = createPlanBuilder(context);
   const readRadius = createRadiusReader(table, choices);
-  const hasLongitudeFirst = isLongitudeFirst(header[lat ?? -1] ?? '');
+  const hasLongitudeFirst = isLongitudeFirst(header[lat] ?? '');
   const headerText = header.join().trim();
   let hasUnitlessRadius = false;
 
-  function addRow(row: Row, index: number, latCell = '', lngCell = ''): void {
-    const rowNumber = index + 1;
+  function addRow(row: Row, rowNumber: number, isUnterminated: boolean): void {
     // An unquoted delimiter shifts the later cells into the wrong columns.
     if (row.length > columnCount && !isBlankRow(row.slice(columnCount))) {
       return builder.skipRecord('extraCells', rowNumber);
     }
     const position =
       lat === lng
-        ? readPositionPair(latCell, hasLongitudeFirst)
-        : readPosition(latCell, lngCell);
+        ? readPositionPair(row[lat] ?? '', hasLongitudeFirst)
+        : readPosition(row[lat] ?? '', row[lng] ?? '');
     if (typeof position === 'string') {
       if (isBlankRow(row) || row.join().trim() === headerText) return;
       return builder.skipRecord(position, rowNumber);
     }
-    // The last row has no line ending here, so its last cell may be cut too.
-    if (row.length < columnCount && rowNumber === rows.length) {
+    // The file may end inside this row's last number.
+    if (row.length < columnCount && isUnterminated) {
       return builder.skipRecord('cutShort', rowNumber);
     }
     const reading =
@@ -74,21 +73,7 @@ export async function planTable(
     };
   }
 
-  if (
-    table.sampleRows.length === 0 &&
-    rows.slice(firstRowIndex).every(isBlankRow)
-  ) {
-    throw new ImportError({ key: 'import.error.noPlaces' });
-  }
-  if (lat !== undefined && lng !== undefined) {
-    await visitValues(
-      rows,
-      (row, index) => {
-        if (index >= firstRowIndex) addRow(row, index, row[lat], row[lng]);
-      },
-      task
-    );
-  }
+  if (lat >= 0 && lng >= 0) await visitRows(table, addRow, task);
   return {
     plan: builder.getPlan(),
     tableSetup: { table, choices, hasUnitlessRadius },

@@ -87,5 +87,5 @@ function detectDecimalSeparator(
   const text = sampleRows.map((row) => `${row[lat]} ${row[lng]}`).join(' ');
   if (/\d\.\d/.test(text)) return '.';
   if (lat !== lng && /\d,\d/.test(text)) return ',';
-  return delimiter === ',' ? '.' : undefined;
+  return delimiter.startsWith(',') ? '.' : undefined;
 }

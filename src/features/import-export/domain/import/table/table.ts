@@ -33,8 +33,7 @@ export interface TableLayout {
 }
 
 export interface Table extends TableLayout {
-  /** Every row of the file, so that an index gives the row number. */
-  readonly rows: readonly Row[];
+  readonly text: string;
 }
 
 export interface TableChoices {

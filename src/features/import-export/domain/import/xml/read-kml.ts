@@ -19,10 +19,12 @@ const RECORD_TAG_NAMES = [
   'ScreenOverlay',
 ];
 const STYLE_ID_PATTERN = /^<[^>]*?[\s:]id\s*=\s*["']([^"']*)/;
+const POINT_PATTERN = /^\s*([-+]?[\d.]+([eE][-+]?\d+)?\s*(,\s*|$)){2,}$/;
 /** togeojson would read the decimal commas of `2,29,48,85` as 2 and 29. */
-const POINT_PATTERN = /^\s*([-+]?[\d.]+([eE][-+]?\d+)?\s*(,\s*|$)){2,3}$/;
+const DECIMAL_COMMA_PATTERN = /^([^.,]+,){3}[^.]+$/;
 /** My Maps and Earth name a pin's colour in its style id or its image. */
 const MY_MAPS_STYLE_PATTERN = /^#icon-\d+-([\dA-F]{6})/;
+const EARTH_IMAGE_PATTERN = /[?&]color=([\da-f]{6})/i;
 const PIN_IMAGE_PATTERN =
   /\/(red|orange|ylw|grn|green|ltblu|blue?|purple|pink)-[\w-]+\.png$/;
 const COLORS_BY_ABBREVIATION: Readonly<Record<string, string>> = {
@@ -111,8 +113,11 @@ function createStyleResolver(
 
 function hasMalformedPoint(document: Document): boolean {
   return Array.from(document.getElementsByTagName('Point')).some((point) => {
-    const text = point.getElementsByTagName('coordinates')[0]?.textContent;
-    return Boolean(text?.trim()) && !POINT_PATTERN.test(text ?? '');
+    const [coordinates] = Array.from(point.getElementsByTagName('coordinates'));
+    const text = coordinates?.textContent?.trim();
+    return (
+      text && (!POINT_PATTERN.test(text) || DECIMAL_COMMA_PATTERN.test(text))
+    );
   });
 }
 
@@ -120,9 +125,11 @@ function getPinColor(style: JsonObject): string | undefined {
   // The colour multiplies the image, so white leaves the image's own.
   const tint = readText(style['icon-color']);
   if (tint && tint.toLowerCase() !== '#ffffff') return tint;
-  const name = PIN_IMAGE_PATTERN.exec(readText(style.icon) ?? '')?.[1];
+  const imageUrl = readText(style.icon) ?? '';
+  const name = PIN_IMAGE_PATTERN.exec(imageUrl)?.[1];
   return (
     MY_MAPS_STYLE_PATTERN.exec(readText(style.styleUrl) ?? '')?.[1] ??
+    EARTH_IMAGE_PATTERN.exec(imageUrl)?.[1] ??
     (name && (COLORS_BY_ABBREVIATION[name] ?? name))
   );
 }
