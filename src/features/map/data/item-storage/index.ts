@@ -31,14 +31,14 @@ export function createItemRepository({
         (): Message => ({ key: 'storage.readFailed' })
       ).andThen((shards) => shards);
 
-      return result.map(({ table, staleShards, journalKeys }) => {
+      return result.map(({ items, table, staleShards, journalKeys }) => {
         const queue = createWriteQueue({ storage, onErrorChange });
         const writer = new ShardWriter({ storage, queue, table, generateId });
-        const hasDamagedData = [...staleShards].some(
+        const hasDamagedData = staleShards.some(
           (shard) => shard.damagedText !== undefined
         );
         void writer.repairShards(staleShards, journalKeys);
-        return { items: table.getItems(), hasDamagedData, writer };
+        return { items, hasDamagedData, writer };
       });
     },
   };

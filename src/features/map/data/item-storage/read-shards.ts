@@ -1,13 +1,19 @@
 import type { KeyValueStorage } from '@/core/storage/key-value-storage';
 
+import type { MapItem } from '../../domain/models/map-item';
 import { decodeShard } from './shard-codec';
-import { type Shard, ShardTable } from './shard-table';
-import { JOURNAL_KEY_PREFIX, SHARD_KEY_PREFIX } from './storage-keys';
+import { createShard, type Shard, ShardTable } from './shard-table';
+import {
+  JOURNAL_KEY_PREFIX,
+  parseIdPrefix,
+  SHARD_KEY_PREFIX,
+} from './storage-keys';
 
 export interface StoredShards {
+  readonly items: readonly MapItem[];
   readonly table: ShardTable;
-  /** Shards that hold damage, a duplicate or part of an unfinished import. */
-  readonly staleShards: ReadonlySet<Shard>;
+  /** Shards that hold damage or part of an unfinished import. */
+  readonly staleShards: readonly Shard[];
   readonly journalKeys: readonly string[];
 }
 
@@ -17,7 +23,8 @@ export async function readShards(
   keys: readonly string[]
 ): Promise<StoredShards> {
   const table = new ShardTable();
-  const staleShards = new Set<Shard>();
+  const items: MapItem[] = [];
+  const staleShards: Shard[] = [];
   const journalKeys = keys.filter((key) => key.startsWith(JOURNAL_KEY_PREFIX));
   const unfinishedImportIds = new Set(
     journalKeys.map((key) => key.slice(JOURNAL_KEY_PREFIX.length))
@@ -27,29 +34,18 @@ export async function readShards(
   async function readShard(key: string): Promise<void> {
     const text = await storage.getItem(key);
     if (text === null) return;
-    const shard = table.getShard(key);
-    const decoded = decodeShard(text, unfinishedImportIds);
+    const idPrefix = parseIdPrefix(key);
+    const decoded = decodeShard(text, idPrefix, unfinishedImportIds);
+    const shard = createShard(key, decoded.items);
     if (decoded.isDamaged) shard.damagedText = text;
-    if (decoded.isDamaged || decoded.hasUnfinishedImport) {
-      staleShards.add(shard);
-    }
-
-    for (const item of decoded.items) {
-      const duplicate = table.findSlot(item.id);
-      if (duplicate?.item && duplicate.item.updatedAt >= item.updatedAt) {
-        staleShards.add(shard);
-        continue;
-      }
-      if (duplicate) {
-        duplicate.item = undefined;
-        staleShards.add(duplicate.shard);
-      }
-      table.addSlot(item.id, shard).item = item;
-    }
+    if (decoded.isDamaged || decoded.hasUnfinishedImport)
+      staleShards.push(shard);
+    table.addShard(idPrefix, shard);
+    items.push(...decoded.items);
   }
 
   await Promise.all(
     keys.filter((key) => key.startsWith(SHARD_KEY_PREFIX)).map(readShard)
   );
-  return { table, staleShards, journalKeys };
+  return { items, table, staleShards, journalKeys };
 }

@@ -55,6 +55,11 @@ describe('a damaged shard', () => {
       (text) => text.replace('[[', '[null,['),
       [FIRST, MIDDLE, LAST],
     ],
+    [
+      'an id of another prefix',
+      (text) => text.replace('"aa2"', '"bb1"'),
+      [FIRST, LAST],
+    ],
     ['an object', () => '{}', []],
     ['no text', () => '', []],
   ])(

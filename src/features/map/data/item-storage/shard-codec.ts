@@ -10,7 +10,7 @@ const RECORD_PATTERN = /^\[(?:"(?:[^"\\]|\\.)*"|[^"\]])*\]/;
 const parseJson = fromThrowable((text: string): unknown => JSON.parse(text));
 
 interface DecodedShard {
-  readonly items: readonly MapItem[];
+  readonly items: MapItem[];
   readonly isDamaged: boolean;
   readonly hasUnfinishedImport: boolean;
 }
@@ -18,6 +18,7 @@ interface DecodedShard {
 /** Returns the valid records of a shard, except those of unfinished imports. */
 export function decodeShard(
   text: string,
+  idPrefix: string,
   unfinishedImportIds: ReadonlySet<unknown>
 ): DecodedShard {
   const value = parseJson(text).unwrapOr(undefined);
@@ -28,17 +29,17 @@ export function decodeShard(
   let isDamaged = records !== value;
   let hasUnfinishedImport = false;
 
-  for (const record of records) {
+  records.forEach((record) => {
     const fields: unknown[] = Array.isArray(record) ? record : [];
     const item = decodeRecord(fields);
-    if (!item) {
+    if (!item?.id.startsWith(idPrefix)) {
       isDamaged = true;
     } else if (unfinishedImportIds.has(fields[IMPORT_ID_INDEX])) {
       hasUnfinishedImport = true;
     } else {
       items.push(item);
     }
-  }
+  });
   return { items, isDamaged, hasUnfinishedImport };
 }
 

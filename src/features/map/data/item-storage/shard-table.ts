@@ -1,15 +1,16 @@
 import type { MapItem } from '../../domain/models/map-item';
 import { encodeRecord } from './record-codec';
-import { SHARD_KEY_PREFIX } from './storage-keys';
+import { getIdPrefix, getShardKey } from './storage-keys';
 
 /** Keeps the largest shard under 300 KB; Android cannot read 2 MB back. */
 export const MAX_SHARD_RECORD_COUNT = 512;
 
-const ID_PREFIX_LENGTH = 2;
-
 export interface Shard {
   readonly key: string;
-  readonly slots: Slot[];
+  /** A deleted item leaves `undefined` until the next launch. */
+  readonly items: (MapItem | undefined)[];
+  /** The import that wrote the item at the same index. */
+  readonly importIds: (string | undefined)[];
   /** The stored text of a damaged shard, until it has been quarantined. */
   damagedText?: string;
 }
@@ -20,61 +21,84 @@ export interface Shard {
  */
 export interface Slot {
   readonly shard: Shard;
-  item: MapItem | undefined;
-  importId: string | null;
+  readonly index: number;
+}
+
+interface PrefixGroup {
+  readonly shards: Shard[];
+  /** Built at the first write to the prefix, which keeps it out of launch. */
+  slotsById?: Map<string, Slot>;
+  /** Every shard before this index is full. */
+  openIndex: number;
 }
 
 /** Assigns ids to shards by prefix. A full shard overflows into another. */
 export class ShardTable {
-  private readonly shardsByKey = new Map<string, Shard>();
-  private readonly openShardsByPrefix = new Map<string, Shard>();
-  private readonly slotsById = new Map<string, Slot>();
+  private readonly groupsByPrefix = new Map<string, PrefixGroup>();
 
-  getShard(key: string): Shard {
-    const shard = this.shardsByKey.get(key) ?? { key, slots: [] };
-    this.shardsByKey.set(key, shard);
-    return shard;
-  }
-
-  findSlot(id: string): Slot | undefined {
-    return this.slotsById.get(id);
+  addShard(prefix: string, shard: Shard): void {
+    this.getGroup(prefix).shards.push(shard);
   }
 
   getSlot(id: string): Slot {
-    return this.slotsById.get(id) ?? this.addSlot(id, this.getOpenShard(id));
-  }
-
-  addSlot(id: string, shard: Shard): Slot {
-    const slot: Slot = { shard, item: undefined, importId: null };
-    shard.slots.push(slot);
-    this.slotsById.set(id, slot);
+    const prefix = getIdPrefix(id);
+    const group = this.getGroup(prefix);
+    const slotsById = (group.slotsById ??= indexSlots(group.shards));
+    let slot = slotsById.get(id);
+    if (!slot) {
+      const shard = getOpenShard(group, prefix);
+      slot = { shard, index: shard.items.push(undefined) - 1 };
+      slotsById.set(id, slot);
+    }
     return slot;
   }
 
-  getItems(): MapItem[] {
-    const items: MapItem[] = [];
-    this.slotsById.forEach(({ item }) => item && items.push(item));
-    return items;
-  }
-
-  private getOpenShard(id: string): Shard {
-    const prefix = id.slice(0, ID_PREFIX_LENGTH);
-    let shard = this.openShardsByPrefix.get(prefix);
-    let index = 0;
-    while (!shard || shard.slots.length >= MAX_SHARD_RECORD_COUNT) {
-      shard = this.getShard(`${SHARD_KEY_PREFIX}${prefix}-${index}`);
-      this.openShardsByPrefix.set(prefix, shard);
-      index += 1;
+  private getGroup(prefix: string): PrefixGroup {
+    let group = this.groupsByPrefix.get(prefix);
+    if (!group) {
+      group = { shards: [], slotsById: undefined, openIndex: 0 };
+      this.groupsByPrefix.set(prefix, group);
     }
-    return shard;
+    return group;
   }
 }
 
+export function createShard(key: string, items: MapItem[] = []): Shard {
+  return { key, items, importIds: [], damagedText: undefined };
+}
+
 /** Returns the text to store for `shard`, or `null` when it is empty. */
-export function encodeShard(shard: Shard): string | null {
+export function encodeShard({ items, importIds }: Shard): string | null {
   const records: unknown[] = [];
-  for (const { item, importId } of shard.slots) {
-    if (item) records.push(encodeRecord(item, importId));
-  }
+  items.forEach((item, index) => {
+    if (item) records.push(encodeRecord(item, importIds[index] ?? null));
+  });
   return records.length > 0 ? JSON.stringify(records) : null;
+}
+
+function indexSlots(shards: readonly Shard[]): Map<string, Slot> {
+  const slotsById = new Map<string, Slot>();
+  for (const shard of shards) {
+    shard.items.forEach((item, index) => {
+      if (item) slotsById.set(item.id, { shard, index });
+    });
+  }
+  return slotsById;
+}
+
+function getOpenShard(group: PrefixGroup, prefix: string): Shard {
+  const { shards } = group;
+  for (; ; group.openIndex += 1) {
+    const shard = (shards[group.openIndex] ??= createShard(
+      findUnusedKey(shards, prefix)
+    ));
+    if (shard.items.length < MAX_SHARD_RECORD_COUNT) return shard;
+  }
+}
+
+function findUnusedKey(shards: readonly Shard[], prefix: string): string {
+  const usedKeys = new Set(shards.map(({ key }) => key));
+  let number = shards.length;
+  while (usedKeys.has(getShardKey(prefix, number))) number += 1;
+  return getShardKey(prefix, number);
 }

@@ -11,12 +11,7 @@ import type { WriteQueue } from '@/core/storage/write-queue';
 
 import type { ItemWriter } from '../../domain/item-repository';
 import type { MapItem } from '../../domain/models/map-item';
-import {
-  encodeShard,
-  type Shard,
-  type ShardTable,
-  type Slot,
-} from './shard-table';
+import { encodeShard, type Shard, type ShardTable } from './shard-table';
 import { JOURNAL_KEY_PREFIX, QUARANTINE_KEY_PREFIX } from './storage-keys';
 
 interface ShardWriterOptions {
@@ -37,7 +32,6 @@ export class ShardWriter implements ItemWriter {
   }
 
   deleteItem(id: string): void {
-    if (!this.options.table.findSlot(id)?.item) return;
     this.changedShards.add(this.setItem(id, undefined));
   }
 
@@ -67,11 +61,11 @@ export class ShardWriter implements ItemWriter {
     const shards = new Set<Shard>();
 
     const addItem = (item: MapItem): void => {
-      const slot = table.getSlot(item.id);
-      if (slot.item || skippedIds.has(item.id)) return;
-      slot.item = item;
-      slot.importId = importId;
-      shards.add(slot.shard);
+      const { shard, index } = table.getSlot(item.id);
+      if (shard.items[index] || skippedIds.has(item.id)) return;
+      shard.items[index] = item;
+      shard.importIds[index] = importId;
+      shards.add(shard);
       newItems.push(item);
     };
 
@@ -88,10 +82,11 @@ export class ShardWriter implements ItemWriter {
       await this.writeJournal(journalKey, '{}');
     }
 
-    const clearSlot = (slot: Slot): void => {
-      if (slot.importId === importId) slot.item = undefined;
-    };
-    for (const shard of shards) shard.slots.forEach(clearSlot);
+    for (const shard of shards) {
+      shard.importIds.forEach((id, index) => {
+        if (id === importId) shard.items[index] = undefined;
+      });
+    }
     await this.repairShards(shards, [journalKey]);
     return outcome === 'cancelled'
       ? ok(outcome)
@@ -109,10 +104,10 @@ export class ShardWriter implements ItemWriter {
   }
 
   private setItem(id: string, item: MapItem | undefined): Shard {
-    const slot = this.options.table.getSlot(id);
-    slot.item = item;
-    slot.importId = null;
-    return slot.shard;
+    const { shard, index } = this.options.table.getSlot(id);
+    shard.items[index] = item;
+    shard.importIds[index] = undefined;
+    return shard;
   }
 
   private writeJournal(key: string, value: string | null): Promise<boolean> {

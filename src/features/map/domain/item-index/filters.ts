@@ -2,7 +2,7 @@ import type { Bounds } from '@/core/geo/bounds';
 import type { LatLng } from '@/core/geo/lat-lng';
 import { getDistanceMeters } from '@/core/geo/sphere';
 
-import { containsLongitude, getDistanceToBounds } from './bounds-geometry';
+import { containsLongitude } from './bounds-geometry';
 import type { Entry } from './entry';
 import type { Filter } from './search';
 
@@ -30,30 +30,23 @@ export function createBoundsFilter(bounds: Bounds): Filter {
   };
 }
 
-/** Matches the markers and circles that come within `maxMeters` of `center`. */
+/**
+ * Matches the markers and circles that come within `maxMeters` of `center`.
+ * Tiles are judged by the triangle inequality, which holds on all the sphere.
+ */
 export function createDistanceFilter(
   center: LatLng,
   maxMeters: number
 ): Filter {
-  return createReachFilter(
-    (position) => getDistanceMeters(center, position),
-    maxMeters
-  );
-}
-
-/** Matches the circles that cover any part of `bounds`. */
-export function createOverlapFilter(bounds: Bounds): Filter {
-  const boundsFilter = createBoundsFilter(bounds);
-  const reachFilter = createReachFilter(
-    (position) => getDistanceToBounds(position, bounds),
-    0
-  );
   return {
-    matchTile: (summary, level) =>
-      boundsFilter.matchTile(summary, level) === 'all'
-        ? 'all'
-        : reachFilter.matchTile(summary, level),
-    matchEntry: reachFilter.matchEntry,
+    matchTile(summary) {
+      const { extentMeters, minRadiusMeters, maxRadiusMeters } = summary;
+      const gapMeters = getDistanceMeters(center, summary) - maxMeters;
+      if (gapMeters - extentMeters > maxRadiusMeters) return 'none';
+      return gapMeters + extentMeters < minRadiusMeters ? 'all' : 'some';
+    },
+    matchEntry: (entry) =>
+      getDistanceMeters(center, entry) <= maxMeters + entry.radiusMeters,
   };
 }
 
@@ -69,25 +62,5 @@ export function excludeEntry(filter: Filter, excluded?: Entry): Filter {
       return match === 'all' && mayHoldEntry ? 'some' : match;
     },
     matchEntry: (entry) => entry !== excluded && filter.matchEntry(entry),
-  };
-}
-
-/**
- * Matches the entries whose edge is within `maxMeters` of a target. Tiles are
- * judged by the triangle inequality, which holds anywhere on the sphere.
- */
-function createReachFilter(
-  getDistanceToTarget: (position: LatLng) => number,
-  maxMeters: number
-): Filter {
-  return {
-    matchTile(summary) {
-      const { extentMeters, minRadiusMeters, maxRadiusMeters } = summary;
-      const gapMeters = getDistanceToTarget(summary) - maxMeters;
-      if (gapMeters - extentMeters > maxRadiusMeters) return 'none';
-      return gapMeters + extentMeters < minRadiusMeters ? 'all' : 'some';
-    },
-    matchEntry: (entry) =>
-      getDistanceToTarget(entry) <= maxMeters + entry.radiusMeters,
   };
 }

@@ -12,13 +12,10 @@ import {
   isCircleEntry,
   isMarkerEntry,
 } from './entry';
-import {
-  createBoundsFilter,
-  createOverlapFilter,
-  excludeEntry,
-} from './filters';
+import { createBoundsFilter, excludeEntry } from './filters';
+import { createOverlapFilter } from './overlap-filter';
 import type { Quadtree } from './quadtree';
-import { type Filter, listEntries, type Matches, searchTrees } from './search';
+import { listEntries, type Matches, searchTrees } from './search';
 
 /** The limit on markers and clusters together. */
 export const MAX_VISIBLE_MARKER_COUNT = 300;
@@ -43,8 +40,8 @@ export function selectVisibleItems(scene: Scene): VisibleItems {
   const pointTrees = [markerTree, ...small];
   const screenFilter = createBoundsFilter(getBounds(scene, 0));
   const isCrowded =
-    searchTrees<MapItem>(pointTrees, screenFilter).count >=
-    MAX_VISIBLE_MARKER_COUNT;
+    searchTrees<MapItem>(pointTrees, screenFilter, MAX_VISIBLE_MARKER_COUNT)
+      .count >= MAX_VISIBLE_MARKER_COUNT;
 
   const { clusters, singles } = isCrowded
     ? clusterPoints(scene, pointTrees)
@@ -98,19 +95,24 @@ function findCircles(
   trees: readonly Quadtree<Circle>[],
   maxCount: number
 ): { drawnEntries: Entry<Circle>[]; omittedCount: number } {
-  const createFilter = (marginDp: number): Filter =>
-    excludeEntry(
-      createOverlapFilter(getBounds(scene, marginDp)),
-      scene.selected
-    );
+  function searchBySize(marginDp: number): Matches<Circle>[] {
+    const bounds = getBounds(scene, marginDp);
+    return trees.map((tree) => {
+      const { maxRadiusMeters } = tree.getSummary();
+      const filter = createOverlapFilter(bounds, maxRadiusMeters);
+      return searchTrees([tree], excludeEntry(filter, scene.selected));
+    });
+  }
 
-  const screenFilter = createFilter(0);
-  const matchesBySize = trees.map((tree) => searchTrees([tree], screenFilter));
-  const screenCount = matchesBySize.reduce((sum, { count }) => sum + count, 0);
+  const matchesBySize = searchBySize(0);
+  const screenCount = countMatches(matchesBySize);
   if (screenCount < maxCount) {
-    const matches = searchTrees(trees, createFilter(VIEWPORT_MARGIN_DP));
-    if (matches.count <= maxCount) {
-      return { drawnEntries: listEntries(matches), omittedCount: 0 };
+    const marginMatches = searchBySize(VIEWPORT_MARGIN_DP);
+    if (countMatches(marginMatches) <= maxCount) {
+      return {
+        drawnEntries: marginMatches.flatMap(listEntries),
+        omittedCount: 0,
+      };
     }
   }
 
@@ -121,6 +123,10 @@ function findCircles(
     );
   }
   return { drawnEntries, omittedCount: screenCount - drawnEntries.length };
+}
+
+function countMatches(results: readonly Matches<Circle>[]): number {
+  return results.reduce((sum, { count }) => sum + count, 0);
 }
 
 /** Picks by a fixed hash: spread over the view, and much the same after a pan. */

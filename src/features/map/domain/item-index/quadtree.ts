@@ -5,7 +5,7 @@ import type { MapItem } from '../models/map-item';
 import type { Entry } from './entry';
 import { mergeSummaries, summarizeEntries, type Summary } from './summary';
 
-const LEAF_CAPACITY = 16;
+const LEAF_CAPACITY = 32;
 /** Tiles at this level are 0.6 m wide, smaller than any cluster cell. */
 const MAX_LEVEL = 26;
 
@@ -28,6 +28,7 @@ export class Quadtree<Item extends MapItem> {
   private entries: Entry<Item>[] = [];
   private branch?: { center: LatLng; children: Children<Item> };
   private summary?: Summary;
+  private hasRemovedEntries = false;
 
   constructor(
     readonly level = 0,
@@ -41,7 +42,7 @@ export class Quadtree<Item extends MapItem> {
 
   removeEntry(entry: Entry<Item>): void {
     entry.isRemoved = true;
-    this.invalidatePath(entry);
+    this.invalidatePath(entry).hasRemovedEntries = true;
   }
 
   getSummary(): Summary {
@@ -55,10 +56,17 @@ export class Quadtree<Item extends MapItem> {
         this.branch = undefined;
       }
     } else {
-      this.entries = this.entries.filter((entry) => !entry.isRemoved);
-      this.summary = summarizeEntries(this.entries);
+      this.summary = summarizeEntries(this.getLeafEntries());
     }
     return this.summary;
+  }
+
+  getLeafEntries(): readonly Entry<Item>[] {
+    if (this.hasRemovedEntries) {
+      this.entries = this.entries.filter((entry) => !entry.isRemoved);
+      this.hasRemovedEntries = false;
+    }
+    return this.entries;
   }
 
   /** Returns the four subtiles, or `undefined` if this tile stays a leaf. */
@@ -73,7 +81,7 @@ export class Quadtree<Item extends MapItem> {
   /** Appends every entry in this tile to `output`, and returns `output`. */
   collectEntries(output: Entry<Item>[]): Entry<Item>[] {
     if (this.getSummary().count === 0) return output;
-    for (const entry of this.entries) output.push(entry);
+    this.entries.forEach((entry) => output.push(entry));
     this.branch?.children.forEach((child) => child.collectEntries(output));
     return output;
   }
@@ -104,9 +112,9 @@ export class Quadtree<Item extends MapItem> {
       children[quadrant].entries = this.entries;
       children[quadrant].summary = summary;
     } else {
-      for (const entry of this.entries) {
+      this.entries.forEach((entry) => {
         children[getQuadrant(entry, center)].entries.push(entry);
-      }
+      });
     }
     this.entries = [];
     this.branch = { center, children };

@@ -16,35 +16,44 @@ export interface Matches<Item extends MapItem> {
   readonly count: number;
 }
 
-/** Searches breadth first, so a filter sees larger tiles before smaller. */
+/**
+ * Searches breadth first, so a filter sees larger tiles before smaller. Stops
+ * with a partial result once it has `stopCount` matches.
+ */
 export function searchTrees<Item extends MapItem>(
   trees: readonly Quadtree<Item>[],
-  filter: Filter
+  filter: Filter,
+  stopCount = Infinity
 ): Matches<Item> {
   const tiles: Quadtree<Item>[] = [];
   const entries: Entry<Item>[] = [];
-  let tileEntryCount = 0;
+  let count = 0;
   const queue = [...trees];
 
+  function visitEntry(entry: Entry<Item>): void {
+    if (!filter.matchEntry(entry)) return;
+    entries.push(entry);
+    count += 1;
+  }
+
   for (const tile of queue) {
+    if (count >= stopCount) break;
     const summary = tile.getSummary();
     if (summary.count === 0) continue;
     const match = filter.matchTile(summary, tile.level);
     if (match === 'all') {
       tiles.push(tile);
-      tileEntryCount += summary.count;
+      count += summary.count;
     } else if (match === 'some') {
       const children = tile.getChildren();
       if (children) {
         queue.push(...children);
-        continue;
-      }
-      for (const entry of tile.collectEntries([])) {
-        if (filter.matchEntry(entry)) entries.push(entry);
+      } else {
+        tile.getLeafEntries().forEach(visitEntry);
       }
     }
   }
-  return { tiles, entries, count: tileEntryCount + entries.length };
+  return { tiles, entries, count };
 }
 
 export function listEntries<Item extends MapItem>({

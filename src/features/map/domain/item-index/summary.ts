@@ -29,8 +29,9 @@ export function summarizeEntries(entries: readonly Entry[]): Summary {
   let east = -Infinity;
   let minRadiusMeters = Infinity;
   let maxRadiusMeters = 0;
-  // Without a JIT, comparisons are several times faster than Math.min.
-  for (const { lat, lng, radiusMeters } of entries) {
+  // Without a JIT, this form is much faster than an iterator and Math.min.
+  for (let index = 0, entry; (entry = entries[index]); index += 1) {
+    const { lat, lng, radiusMeters } = entry;
     latSum += lat;
     lngSum += lng;
     if (lat < south) south = lat;
