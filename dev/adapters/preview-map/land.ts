@@ -6,13 +6,16 @@ import { type ProjectedRing, projectRing } from './ring-projection';
 const topology: Parameters<
   typeof feature
 >[0] = require('world-atlas/land-10m.json');
-const land = feature(topology, 'land');
+const { land } = topology.objects;
+if (land?.type !== 'GeometryCollection') {
+  throw new Error(
+    `objects.land must be a GeometryCollection, got ${land?.type}`
+  );
+}
 
 /** Natural Earth's 1:10m coastlines. */
-export const LAND_RINGS: readonly ProjectedRing[] = (
-  land.type === 'FeatureCollection' ? land.features : [land]
-)
-  .flatMap(({ geometry }) =>
+export const LAND_RINGS: readonly ProjectedRing[] = feature(topology, land)
+  .features.flatMap(({ geometry }) =>
     geometry.type === 'MultiPolygon' ? geometry.coordinates.flat() : []
   )
   .map((ring) => projectRing(ring.map(([lng = 0, lat = 0]) => ({ lat, lng }))));
