@@ -1,10 +1,10 @@
+import { buildMarker } from '@test/support/item-builders';
 import * as turf from '@turf/turf';
 import { geoAzimuthalEqualArea } from 'd3-geo';
 import fc from 'fast-check';
 
 import type { LatLng } from '@/core/geo/lat-lng';
 import { computeCoverage } from '@/features/item-list/domain/coverage/compute-coverage';
-import { buildMarker } from '@test/support/item-builders';
 
 import {
   assertProperty,

@@ -1,9 +1,9 @@
+import { buildCircle } from '@test/support/item-builders';
 import fc from 'fast-check';
 
 import type { LatLng } from '@/core/geo/lat-lng';
 import { computeCoverage } from '@/features/item-list/domain/coverage/compute-coverage';
 import type { Circle } from '@/features/map/domain/models/map-item';
-import { buildCircle } from '@test/support/item-builders';
 
 import {
   bearingArbitrary,

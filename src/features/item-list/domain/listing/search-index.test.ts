@@ -1,7 +1,7 @@
+import { buildCircle, buildMarker } from '@test/support/item-builders';
 import fc from 'fast-check';
 
 import type { MapItem } from '@/features/map/domain/models/map-item';
-import { buildCircle, buildMarker } from '@test/support/item-builders';
 
 import { buildSearchIndex, searchItems, type SortOrder } from './search-index';
 

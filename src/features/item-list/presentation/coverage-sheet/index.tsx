@@ -1,12 +1,11 @@
 import { Redirect, useIsFocused } from 'expo-router';
 import Blend from 'lucide-react-native/icons/blend';
-import { type ReactNode, useCallback, useEffect } from 'react';
+import { type ReactNode, useEffect } from 'react';
 
 import { CardSegment } from '@/core/components/card';
 import { IconBadge } from '@/core/components/icon-badge';
 import { SectionTitle } from '@/core/components/section-title';
 import { useCoreServices } from '@/core/context/core-context';
-import { createBoundsTarget } from '@/features/map/domain/camera-targets';
 import { formatCoordinates } from '@/features/map/domain/measurement-format';
 import { getItemPosition } from '@/features/map/domain/models/map-item';
 import { ItemRow } from '@/features/map/presentation/components/item-row';
@@ -14,22 +13,19 @@ import {
   MapSheet,
   SheetHeader,
 } from '@/features/map/presentation/components/map-sheet';
-import { getItemTitle } from '@/features/map/presentation/item-text';
 import {
   useItemState,
   useMapServices,
 } from '@/features/map/presentation/map-context';
 
-import { findSelectedItems } from '../../domain/bulk-edits';
-import { findItemBounds } from '../../domain/find-item-bounds';
-import { buildSearchIndex } from '../../domain/listing/search-index';
 import { useItemListState } from '../item-list-context';
 import { useRowLimit } from '../use-row-limit';
 import { CoverageSummary } from './_coverage-summary';
 import { ProgressCard } from './_progress-card';
 import { UncoveredCard } from './_uncovered-card';
-import { useAsyncValue } from './_use-async-value';
+import { useCameraTarget } from './_use-camera-target';
 import { useCircles, useCoverage } from './_use-coverage';
+import { useMarkersByName } from './_use-markers-by-name';
 
 export function CoverageSheet(): ReactNode {
   // Unmounting stops the measurement while another screen is on top.
@@ -38,33 +34,15 @@ export function CoverageSheet(): ReactNode {
 
 function CoverageContent(): ReactNode {
   const { translate: t, locale } = useCoreServices();
-  const { itemStore, overlayStore } = useMapServices();
+  const { overlayStore } = useMapServices();
   const circleIds = useItemListState((state) => state.coverageCircleIds);
   const circles = useCircles(circleIds);
   const markers = useItemState((state) => state.items.getMarkers());
   const state = useCoverage(circles, markers);
   const coverage = state.status === 'ready' ? state.coverage : undefined;
 
-  // A circle that moves later does not take the camera from the user.
-  const cameraTarget = useAsyncValue(
-    useCallback(async () => {
-      const { items } = itemStore.getState();
-      const selected = findSelectedItems(items, circleIds);
-      const bounds = await findItemBounds(selected.circles);
-      return bounds && createBoundsTarget(bounds);
-    }, [itemStore, circleIds])
-  );
-  const sortedMarkers =
-    useAsyncValue(
-      useCallback(async () => {
-        const index = await buildSearchIndex(coverage?.uncoveredMarkers ?? [], {
-          sortOrder: 'name',
-          origin: { lat: 0, lng: 0 },
-          getTitle: (item) => getItemTitle(item, t),
-        });
-        return index.items;
-      }, [coverage, t])
-    ) ?? [];
+  const cameraTarget = useCameraTarget(circleIds);
+  const sortedMarkers = useMarkersByName(coverage?.uncoveredMarkers);
   const { rowLimit, raiseRowLimit } = useRowLimit(sortedMarkers.length);
 
   const highlightedOutline = coverage?.commonArea?.outline;

@@ -1,0 +1,61 @@
+import { fill, press } from '@test/support/user-actions';
+import { screen } from 'expo-router/testing-library';
+
+import { openSaved } from './saved-support';
+
+const SYDNEY_TEXT = '33.95° S, 151.14° E';
+const SYDNEY = { lat: -33.95, lng: 151.14 };
+
+async function search(text: string) {
+  const app = await openSaved([]);
+  await fill('Search', text);
+  return app;
+}
+
+describe('coordinates in the search field', () => {
+  it('goes there without saving anything', async () => {
+    const app = await search(SYDNEY_TEXT);
+    await press('Go there');
+    expect(screen).toHavePathname('/');
+    expect(app.map.cameraMoves.at(-1)).toMatchObject(SYDNEY);
+    expect(await app.readItems()).toEqual([]);
+  });
+
+  it('adds a marker', async () => {
+    const app = await search(SYDNEY_TEXT);
+    await press('Add a marker');
+    expect(await app.readItems()).toMatchObject([
+      { kind: 'marker', ...SYDNEY },
+    ]);
+  });
+
+  it('adds a circle through the editor, and returns to the map', async () => {
+    const app = await search(SYDNEY_TEXT);
+    await press('Add a circle');
+    await press('Save');
+    expect(screen).toHavePathname('/');
+    expect(await app.readItems()).toMatchObject([
+      { centerLat: SYDNEY.lat, centerLng: SYDNEY.lng },
+    ]);
+  });
+
+  it('offers the swapped pair when longitude comes first', async () => {
+    const app = await search('151.14, -33.95');
+    await press('Use -33.950000, 151.140000');
+    await press('Go there');
+    expect(app.map.cameraMoves.at(-1)).toMatchObject(SYDNEY);
+  });
+
+  it.each([
+    ['51,5', /could be one number or two/],
+    [
+      'https://maps.app.goo.gl/AbCd',
+      /looks nothing up online.*copy its coordinates/,
+    ],
+    ['221B Baker Street', /doesn't look up addresses.*copy its coordinates/],
+  ])('explains why "%s" is no position', async (text, expectedMessage) => {
+    await search(text);
+    expect(screen.getByText(expectedMessage)).toBeVisible();
+    expect(screen.queryByText('Go there')).toBeNull();
+  });
+});
