@@ -62,6 +62,6 @@ export const itemCloudArbitrary: fc.Arbitrary<ItemCloud> = fc
 
 export function buildIndex(items: readonly MapItem[]) {
   const index = createItemIndex();
-  for (const item of items) index.setItem(item);
+  items.forEach(index.addItem);
   return index;
 }

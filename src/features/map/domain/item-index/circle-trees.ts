@@ -24,8 +24,9 @@ export class CircleTrees {
   private readonly treesBySize: Quadtree<Circle>[] = [];
 
   getTree({ lat, radiusMeters }: Entry): Quadtree<Circle> {
-    const cosine = Math.max(MIN_COSINE, Math.cos(lat * RADIANS_PER_DEGREE));
-    const sizeIndex = Math.max(0, Math.ceil(Math.log2(radiusMeters / cosine)));
+    const cosine = Math.cos(lat * RADIANS_PER_DEGREE);
+    const size = radiusMeters / (cosine > MIN_COSINE ? cosine : MIN_COSINE);
+    const sizeIndex = size > 1 ? Math.ceil(Math.log2(size)) : 0;
     return (this.treesBySize[sizeIndex] ??= new Quadtree());
   }
 

@@ -1,7 +1,8 @@
 import type { ItemQueries } from '../item-queries';
 import type { Circle, MapItem, Marker } from '../models/map-item';
 import { CircleTrees, compareBySize } from './circle-trees';
-import { createEntry, type Entry } from './entry';
+import type { Entry } from './entry';
+import { EntryTable } from './entry-table';
 import { createBoundsFilter, createDistanceFilter } from './filters';
 import { selectVisibleItems } from './level-of-detail';
 import { Quadtree } from './quadtree';
@@ -11,6 +12,8 @@ import { type Filter, findEntries, searchTrees } from './search';
 export interface ItemIndex {
   /** Always reads the current items. */
   readonly queries: ItemQueries;
+  /** Adds an item whose id is known to be new, faster than {@link setItem}. */
+  addItem(item: MapItem): void;
   /** Adds or replaces `item`. */
   setItem(item: MapItem): void;
   deleteItem(id: string): void;
@@ -18,12 +21,11 @@ export interface ItemIndex {
 }
 
 export function createItemIndex(): ItemIndex {
-  const entriesById = new Map<string, Entry>();
+  const table = new EntryTable();
   const markerTree = new Quadtree<Marker>();
   const circleTrees = new CircleTrees();
   const followingCircles = new Map<string, Circle>();
   const itemCounts = { circle: 0, marker: 0 };
-  let nextSequence = 0;
   let maxZIndex = 0;
   const cachedLists: {
     circle?: readonly Circle[];
@@ -40,9 +42,13 @@ export function createItemIndex(): ItemIndex {
   function attachEntry(entry: Entry): void {
     const { item } = entry;
     getTree(entry).addEntry(entry);
-    itemCounts[item.kind] += 1;
-    cachedLists[item.kind] = undefined;
-    if (item.kind === 'marker') return;
+    if (item.kind === 'marker') {
+      itemCounts.marker += 1;
+      cachedLists.marker = undefined;
+      return;
+    }
+    itemCounts.circle += 1;
+    cachedLists.circle = undefined;
     if (item.zIndex > maxZIndex) maxZIndex = item.zIndex;
     if (item.followsLocation) {
       followingCircles.set(item.id, item);
@@ -58,25 +64,21 @@ export function createItemIndex(): ItemIndex {
     if (followingCircles.delete(id)) cachedLists.following = undefined;
   }
 
-  function listItems<Item extends MapItem>(
-    isListed: (item: MapItem) => item is Item
-  ): Item[] {
-    const items: Item[] = [];
-    entriesById.forEach(({ item }) => isListed(item) && items.push(item));
-    return items;
-  }
-
   function findCircles(filter: Filter): Circle[] {
     const entries = findEntries(circleTrees.getTrees(), filter);
     return getItems(entries.sort(compareBySize));
   }
 
   const queries: ItemQueries = {
-    getItem: (id) => entriesById.get(id)?.item,
+    getItem: (id) => table.findEntry(id)?.item,
     getCircles: () =>
-      (cachedLists.circle ??= listItems((item) => item.kind === 'circle')),
+      (cachedLists.circle ??= table.listItems(
+        (item) => item.kind === 'circle'
+      )),
     getMarkers: () =>
-      (cachedLists.marker ??= listItems((item) => item.kind === 'marker')),
+      (cachedLists.marker ??= table.listItems(
+        (item) => item.kind === 'marker'
+      )),
     getFollowingCircles: () =>
       (cachedLists.following ??= [...followingCircles.values()]),
     getNextZIndex: () => maxZIndex + 1,
@@ -103,7 +105,7 @@ export function createItemIndex(): ItemIndex {
 
     getVisibleItems(viewport, selectedId) {
       const selected =
-        selectedId === undefined ? undefined : entriesById.get(selectedId);
+        selectedId === undefined ? undefined : table.findEntry(selectedId);
       return selectVisibleItems({
         markerTree,
         circleTrees,
@@ -115,18 +117,20 @@ export function createItemIndex(): ItemIndex {
 
   return {
     queries,
+    addItem: (item) => attachEntry(table.addEntry(item)),
     setItem(item) {
-      const previous = entriesById.get(item.id);
+      const previous = table.findEntry(item.id);
       if (previous?.item === item) return;
       if (previous) detachEntry(previous);
-      const entry = createEntry(item, previous?.sequence ?? nextSequence++);
-      entriesById.set(item.id, entry);
-      attachEntry(entry);
+      attachEntry(
+        previous ? table.replaceEntry(previous, item) : table.addEntry(item)
+      );
     },
     deleteItem(id) {
-      const entry = entriesById.get(id);
-      if (entry) detachEntry(entry);
-      entriesById.delete(id);
+      const entry = table.findEntry(id);
+      if (!entry) return;
+      detachEntry(entry);
+      table.removeEntry(entry);
     },
     countItems: (kind) => itemCounts[kind],
   };

@@ -86,7 +86,7 @@ export class ItemEditor {
       return result.asyncMap(async (newItems): Promise<TaskOutcome> => {
         if (newItems === 'cancelled') return newItems;
         await forEachInSlices(newItems, (item) => {
-          if (!supersededIds.has(item.id)) this.index.setItem(item);
+          if (!supersededIds.has(item.id)) this.index.addItem(item);
         });
         this.onChange();
         return 'completed';

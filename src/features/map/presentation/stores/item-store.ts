@@ -41,7 +41,7 @@ export function createItemStore({
       }
 
       const { items, hasDamagedData, writer } = result.value;
-      await forEachInSlices(items, index.setItem);
+      await forEachInSlices(items, index.addItem);
       editor = new ItemEditor(index, writer, () => set(getItemFields()));
       set({ status: 'ready', ...getItemFields() });
       if (hasDamagedData) {
