@@ -1,5 +1,6 @@
 import { createTestSubscriptionAdapters } from '@test/support/subscription-adapters';
 import { startSubscriptionServices } from '@test/support/subscription-services';
+import { ok } from 'neverthrow';
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.clearAllTimers());
@@ -120,4 +121,21 @@ it('reports a valid code for an ended subscription as an error', async () => {
   const result = await billing.restore('name@example.com', '000000');
 
   expect(result._unsafeUnwrapErr().key).toBe('restore.subscriptionEnded');
+});
+
+it('submits an interrupted purchase at launch', async () => {
+  const adapters = createTestSubscriptionAdapters();
+  const finish = jest.fn();
+  jest
+    .spyOn(adapters.store, 'getUnfinishedPurchases')
+    .mockResolvedValue(
+      ok([
+        { store: 'google', purchaseToken: 'token', isPending: false, finish },
+      ])
+    );
+
+  const { getStatus } = await startSubscriptionServices(adapters);
+
+  expect(getStatus()).toBe('active');
+  expect(finish).toHaveBeenCalledTimes(1);
 });

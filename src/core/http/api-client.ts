@@ -33,7 +33,7 @@ type RequestBody<Operation> = Operation extends {
   : undefined;
 
 /** A call whose path, body and response schema match the OpenAPI file. */
-export interface ApiRequest<Path extends keyof paths, Verb extends Method> {
+interface ApiRequest<Path extends keyof paths, Verb extends Method> {
   readonly method: Verb;
   readonly path: Path;
   readonly body?: RequestBody<paths[Path][Verb]>;

@@ -18,7 +18,7 @@ interface WorkerFixtures {
 
 export const test = previewTest.extend<object, WorkerFixtures>({
   apiUrl: [
-    // Playwright reads a fixture's dependencies from this pattern.
+    // eslint-disable-next-line no-empty-pattern -- Playwright requires a pattern here.
     async ({}, provide, { project }) => {
       const port = await findFreePort();
       const dataDirectory = await mkdtemp(path.join(tmpdir(), 'ringmark-'));

@@ -6,6 +6,7 @@ import {
   runAction,
   toggle,
 } from '@test/support/user-actions';
+import { router } from 'expo-router';
 import { fireEvent, screen } from 'expo-router/testing-library';
 import * as WebBrowser from 'expo-web-browser';
 
@@ -131,4 +132,13 @@ it.each(['Terms', 'Privacy'])("opens the server's %s page", async (name) => {
   expect(WebBrowser.openBrowserAsync).toHaveBeenLastCalledWith(
     `${apiUrl}/${name.toLowerCase()}`
   );
+});
+
+it("opens no second Paywall for the checkout's return link", async () => {
+  await openPaywall();
+
+  await runAction(() => router.navigate('/paywall?outcome=approved'));
+  await press('Close');
+
+  expect(screen).toHavePathname('/');
 });

@@ -57,22 +57,24 @@ export function PlanPicker({
             plan === selectedPlan && styles.selectedCard,
           ]}
         >
+          <View style={styles.badgeSlot}>
+            {plan === 'annual' && percentage !== undefined && (
+              <View style={styles.badge}>
+                <AppText
+                  variant="small"
+                  color="onPrimary"
+                  maxFontSizeMultiplier={maxChromeFontScale}
+                >
+                  {t('plan.saving', { percentage })}
+                </AppText>
+              </View>
+            )}
+          </View>
           <AppText variant="row">{t(`plan.${plan}.name`)}</AppText>
           <AppText variant="figure">{displayPrice}</AppText>
           <AppText variant="caption" color="textSecondary">
             {t(`plan.${plan}.period`)}
           </AppText>
-          {plan === 'annual' && percentage !== undefined && (
-            <View style={styles.badge}>
-              <AppText
-                variant="small"
-                color="onPrimary"
-                maxFontSizeMultiplier={maxChromeFontScale}
-              >
-                {t('plan.saving', { percentage })}
-              </AppText>
-            </View>
-          )}
         </Touchable>
       ))}
     </View>
@@ -93,10 +95,12 @@ const useStyles = createStyles(({ colors, radii, spacing, sizes }) => ({
     borderColor: colors.primary,
     backgroundColor: colors.primaryTint,
   },
+  // The badge grows upwards from here, away from the plan's name.
+  badgeSlot: { height: 0 },
   badge: {
     position: 'absolute',
-    top: -spacing.md,
-    right: spacing.md,
+    bottom: 0,
+    right: 0,
     paddingHorizontal: spacing.sm,
     paddingVertical: spacing.xs,
     borderRadius: radii.full,

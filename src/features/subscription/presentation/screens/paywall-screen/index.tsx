@@ -1,5 +1,5 @@
 import X from 'lucide-react-native/icons/x';
-import { type ReactNode, useEffect, useRef } from 'react';
+import { type ReactNode, useEffect, useRef, useState } from 'react';
 import {
   KeyboardAvoidingView,
   type LayoutChangeEvent,
@@ -32,8 +32,9 @@ import { Plans } from './_plans';
 
 /** The hero takes the height that the offer leaves, within these limits. */
 const HERO_HEIGHT = { min: 132, max: 340 };
-const OFFER_HEIGHT = 610;
+const OFFER_HEIGHT = 570;
 const MAX_CONTENT_WIDTH = 480;
+const SCROLL_THROTTLE_MS = 16;
 
 export function PaywallScreen(): ReactNode {
   // iOS presents a sheet, whose frame and insets differ from the window's.
@@ -53,6 +54,7 @@ function Paywall(): ReactNode {
   const windowHeight = useWindowDimensions().height;
   const scrollRef = useRef<ScrollView>(null);
   const viewHeightRef = useRef(0);
+  const [isScrolled, setIsScrolled] = useState(false);
   const isPremium = useIsPremium();
   const { purchaseStore } = useSubscription();
   const purchase = useStore(purchaseStore, (state) => state.purchase);
@@ -106,12 +108,19 @@ function Paywall(): ReactNode {
         <ScrollView
           ref={scrollRef}
           onLayout={keepFormVisible}
+          scrollEventThrottle={SCROLL_THROTTLE_MS}
+          onScroll={({ nativeEvent }) =>
+            setIsScrolled(nativeEvent.contentOffset.y > heroHeight - insets.top)
+          }
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={{ paddingBottom: insets.bottom + spacing.sm }}
         >
           <Hero height={heroHeight} />
           <View style={styles.content}>{renderContent()}</View>
         </ScrollView>
+        {isScrolled && (
+          <View style={[styles.statusBar, { height: insets.top }]} />
+        )}
         <NotificationHost bottomOffset={insets.bottom} />
       </View>
     </KeyboardAvoidingView>
@@ -120,6 +129,12 @@ function Paywall(): ReactNode {
 
 const useStyles = createStyles(({ colors, radii, shadows, spacing }) => ({
   screen: { flex: 1, backgroundColor: colors.surface },
+  statusBar: {
+    position: 'absolute',
+    top: 0,
+    width: '100%',
+    backgroundColor: colors.surface,
+  },
   close: {
     position: 'absolute',
     right: spacing.lg,

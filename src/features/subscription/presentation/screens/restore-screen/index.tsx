@@ -1,5 +1,6 @@
 import { router, useLocalSearchParams, useNavigation } from 'expo-router';
 import { type ReactNode, useState } from 'react';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { Card } from '@/core/components/card';
 import { Page } from '@/core/components/page';
@@ -37,20 +38,23 @@ export function RestoreScreen(): ReactNode {
   }
 
   return (
-    <Page title={t('restore.title')}>
-      <Card style={styles.form}>
-        {email === undefined ? (
-          <EmailStep onCodeRequested={setEmail} />
-        ) : (
-          <CodeStep
-            email={email}
-            onRestored={completeRestore}
-            onChangeEmail={() => setEmail(undefined)}
-          />
-        )}
-      </Card>
-      <StoreActions onRestored={completeRestore} />
-    </Page>
+    // iOS presents a sheet, whose insets differ from the window's.
+    <SafeAreaProvider>
+      <Page title={t('restore.title')}>
+        <Card style={styles.form}>
+          {email === undefined ? (
+            <EmailStep onCodeRequested={setEmail} />
+          ) : (
+            <CodeStep
+              email={email}
+              onRestored={completeRestore}
+              onChangeEmail={() => setEmail(undefined)}
+            />
+          )}
+        </Card>
+        <StoreActions onRestored={completeRestore} />
+      </Page>
+    </SafeAreaProvider>
   );
 }
 
