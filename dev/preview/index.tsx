@@ -42,4 +42,17 @@ async function startPreview(searchParams: URLSearchParams): Promise<void> {
   );
 }
 
+// A browser scrolls a clipped element to reveal a focused field; a phone does not.
+document.addEventListener(
+  'scroll',
+  ({ target }) => {
+    if (
+      target instanceof HTMLDivElement &&
+      getComputedStyle(target).overflow === 'hidden'
+    )
+      target.scrollTo(0, 0);
+  },
+  { capture: true }
+);
+
 void startPreview(new URLSearchParams(window.location.search));

@@ -22,7 +22,10 @@ export function OverlaySurface({
   const { colors, opacities, shadows, sizes, isDark, blurIntensity } =
     useTheme();
   const opacity = HAS_BLUR ? opacities.blurredOverlay : opacities.solidOverlay;
-  const layerStyle = [StyleSheet.absoluteFill, { borderRadius: cornerRadius }];
+  const layerStyle = [
+    StyleSheet.absoluteFill,
+    { borderRadius: cornerRadius, zIndex: -1 },
+  ];
 
   return (
     <View

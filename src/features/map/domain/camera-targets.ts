@@ -56,16 +56,24 @@ export function createBoundsTarget(bounds: Bounds): CameraTarget {
   return (viewport) => fitCamera(viewport, bounds);
 }
 
-/** Centres on an item. A circle keeps the zoom if it fits and is legible. */
-export function createItemTarget(item: MapItem): CameraTarget {
+/**
+ * Centres on an item. A circle gets `preferredZoom`, by default the current
+ * zoom, if it fits and is legible there.
+ */
+export function createItemTarget(
+  item: MapItem,
+  preferredZoom?: number
+): CameraTarget {
   if (item.kind === 'marker') return createPositionTarget(item);
   return (viewport) => {
-    const { zoom } = viewport.camera;
+    const zoom = preferredZoom ?? viewport.camera.zoom;
     const fittedCamera = fitCamera(viewport, getItemBounds(item));
     const keepsZoom =
       zoom <= fittedCamera.zoom &&
       getScreenRadius(item, zoom) >= MIN_LEGIBLE_RADIUS;
-    return keepsZoom ? { ...getItemPosition(item), zoom } : fittedCamera;
+    if (keepsZoom) return { ...getItemPosition(item), zoom };
+    // Bounds around a pole span every longitude, so they have no centre.
+    return { ...fittedCamera, lng: item.centerLng };
   };
 }
 

@@ -2,7 +2,7 @@ import BottomSheet, {
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
 import { type ReactNode, useMemo, useRef, useState } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createStyles } from '@/core/theme/create-styles';
@@ -14,6 +14,9 @@ import { type PanelProps, useSheetPresence } from './_use-sheet-presence';
 
 const ESTIMATED_HEIGHT = 360;
 const MAX_COLLAPSED_FRACTION = 0.68;
+/** A form leaves this much of the map in view, unless it would get too short. */
+const FORM_MAP_HEIGHT = 150;
+const MIN_FORM_HEIGHT = 300;
 
 export function BottomPanel<Row>(props: PanelProps<Row>): ReactNode {
   const { label, header, details, isForm, isSwipeDisabled, onClose } = props;
@@ -21,9 +24,8 @@ export function BottomPanel<Row>(props: PanelProps<Row>): ReactNode {
   const { spacing } = useTheme();
   const insets = useSafeAreaInsets();
   const sheetRef = useRef<BottomSheet>(null);
-  const [containerHeight, setContainerHeight] = useState(
-    useWindowDimensions().height
-  );
+  const windowHeight = useWindowDimensions().height;
+  const [containerHeight, setContainerHeight] = useState(windowHeight);
   const [headerHeight, setHeaderHeight] = useState(0);
   const [summaryHeight, setSummaryHeight] = useState(0);
   const [isExpanded, setIsExpanded] = useState(false);
@@ -33,16 +35,24 @@ export function BottomPanel<Row>(props: PanelProps<Row>): ReactNode {
     ? headerHeight + summaryHeight
     : ESTIMATED_HEIGHT;
   const fullHeight = containerHeight - insets.top - spacing.sm;
+  const maxHeight = isForm
+    ? Math.max(fullHeight - FORM_MAP_HEIGHT, MIN_FORM_HEIGHT)
+    : fullHeight * MAX_COLLAPSED_FRACTION;
   const collapsedHeight = Math.round(
-    Math.min(contentHeight, fullHeight * (isForm ? 1 : MAX_COLLAPSED_FRACTION))
+    Math.min(contentHeight, maxHeight, fullHeight)
   );
+  // A form's container ends at the top of the keyboard.
+  const keyboardHeight =
+    isForm && Keyboard.isVisible()
+      ? Math.max(0, windowHeight - containerHeight)
+      : 0;
   const isExpandable =
     !isForm && (details !== undefined || contentHeight > collapsedHeight + 1);
   const snapPoints = useMemo(
     () => (isExpandable ? [collapsedHeight, fullHeight] : [collapsedHeight]),
     [isExpandable, collapsedHeight, fullHeight]
   );
-  useSheetPresence(props, collapsedHeight, isMeasured);
+  useSheetPresence(props, collapsedHeight + keyboardHeight, isMeasured);
 
   return (
     <View
@@ -83,7 +93,7 @@ export function BottomPanel<Row>(props: PanelProps<Row>): ReactNode {
           <SheetList
             {...props}
             isDraggable
-            bottomPadding={Math.max(insets.bottom, spacing.lg)}
+            bottomPadding={Math.max(insets.bottom - keyboardHeight, spacing.lg)}
             onSummaryLayout={setSummaryHeight}
           />
         </View>

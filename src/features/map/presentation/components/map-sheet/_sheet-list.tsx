@@ -1,6 +1,6 @@
 import { BottomSheetFlatList } from '@gorhom/bottom-sheet';
 import { type ReactNode, useRef } from 'react';
-import { FlatList, View } from 'react-native';
+import { FlatList, type LayoutChangeEvent, View } from 'react-native';
 
 import { createStyles } from '@/core/theme/create-styles';
 
@@ -12,7 +12,7 @@ interface SheetListProps<Row> extends MapSheetProps<Row> {
   readonly onSummaryLayout?: (height: number) => void;
 }
 
-type ScrollMethods = Pick<FlatList, 'scrollToEnd' | 'scrollToOffset'>;
+type ScrollMethods = Pick<FlatList, 'scrollToOffset'>;
 
 export function SheetList<Row>({
   children,
@@ -28,10 +28,14 @@ export function SheetList<Row>({
   const styles = useStyles();
   const listRef = useRef<ScrollMethods | null>(null);
 
+  const heightsRef = useRef({ content: 0, frame: 0 });
+
   function scrollToAnchor(): void {
-    if (scrollAnchor === 'start')
-      listRef.current?.scrollToOffset({ offset: 0 });
-    if (scrollAnchor === 'end') listRef.current?.scrollToEnd();
+    if (scrollAnchor === undefined) return;
+    // `scrollToEnd` does nothing in a list without rows.
+    const { content, frame } = heightsRef.current;
+    const offset = scrollAnchor === 'end' ? Math.max(0, content - frame) : 0;
+    listRef.current?.scrollToOffset({ offset, animated: false });
   }
 
   const listProps = {
@@ -43,8 +47,14 @@ export function SheetList<Row>({
       renderRow?.(item, index) ?? null,
     keyExtractor: (_row: Row, index: number) => String(index),
     onEndReached,
-    onLayout: scrollToAnchor,
-    onContentSizeChange: scrollToAnchor,
+    onLayout: (event: LayoutChangeEvent) => {
+      heightsRef.current.frame = event.nativeEvent.layout.height;
+      scrollToAnchor();
+    },
+    onContentSizeChange: (_width: number, height: number) => {
+      heightsRef.current.content = height;
+      scrollToAnchor();
+    },
     keyboardShouldPersistTaps: 'handled' as const,
     contentContainerStyle: [
       styles.content,

@@ -19,7 +19,7 @@ export interface MapSheetProps<Row> {
   /** Called by a swipe down and the back button. Defaults to `returnToMap`. */
   readonly onClose?: () => void;
   readonly isSwipeDisabled?: boolean;
-  /** A form may fill the screen; other sheets leave part of the map in view. */
+  /** A form has one height, and scrolls above the keyboard. */
   readonly isForm?: boolean;
   /** The end of the content that stays in view as the sheet resizes. */
   readonly scrollAnchor?: 'start' | 'end';

@@ -35,7 +35,7 @@ export function EditorForm({
   const form = useCircleForm(subject);
   const { draft, validation, isDirty, updateDraft } = form;
   const { circle } = validation;
-  const cameraTarget = useDraftPreview(circle);
+  const cameraTarget = useDraftPreview(circle, subject.openingCamera.zoom);
   const { saveCircle, confirmDiscard } = useEditorExit(subject);
   const [scrollAnchor, setScrollAnchor] = useState<'start' | 'end'>('start');
   const title = t(`editor.${subject.mode}Title`);

@@ -15,7 +15,8 @@ const CAMERA_DEBOUNCE_MS = 300;
  * keeps it in view above the editor.
  */
 export function useDraftPreview(
-  circle: Circle | undefined
+  circle: Circle | undefined,
+  preferredZoom: number
 ): CameraTarget | undefined {
   const { overlayStore } = useMapServices();
   const sheetHeight = useViewportState((state) => state.sheetHeight);
@@ -36,8 +37,8 @@ export function useDraftPreview(
   return useMemo(
     () =>
       framedCircle && sheetHeight !== undefined
-        ? createItemTarget(framedCircle)
+        ? createItemTarget(framedCircle, preferredZoom)
         : undefined,
-    [framedCircle, sheetHeight]
+    [framedCircle, preferredZoom, sheetHeight]
   );
 }

@@ -54,7 +54,10 @@ export function useEditorExit(subject: EditorSubject): EditorExit {
 
     playHaptic('confirm');
     void applyChange({ savedItems: [circle] });
-    exitTargetRef.current = createItemTarget(circle);
+    exitTargetRef.current = createItemTarget(
+      circle,
+      subject.openingCamera.zoom
+    );
     if (subject.mode === 'new') {
       returnToMap();
     } else {

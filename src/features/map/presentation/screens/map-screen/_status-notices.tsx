@@ -17,8 +17,11 @@ export function StatusNotices(): ReactNode {
   const isOffline = useIsOffline();
   const hasWriteError = useItemState((state) => state.hasWriteError);
   const isLocating = useLocationState((state) => state.isLocating);
-  const isLifting = useOverlayState(
-    (state) => state.liftedMarkerId !== undefined
+  const liftedId = useOverlayState((state) => state.liftedMarkerId);
+  // A marker that is deleted while lifted sends no drag end.
+  const isLifting = useItemState(
+    ({ items }) =>
+      liftedId !== undefined && items.getItem(liftedId) !== undefined
   );
   const omittedCount = useOverlayState((state) => state.omittedCircleCount);
 
