@@ -1,5 +1,5 @@
 /** Characters that a one-line label cannot show; XML forbids most of them. */
-const CONTROL_PATTERN = /[\x00-\x1f\x7f-\x9f\u2028\u2029\ufffe\uffff]+/g;
+const CONTROL_PATTERN = /[\x00-\x1f\x7f-\x9f\u2028\u2029\ufffe\uffff]+/;
 
 /**
  * Cells that a spreadsheet would run as a formula. Leading apostrophes match
@@ -8,5 +8,6 @@ const CONTROL_PATTERN = /[\x00-\x1f\x7f-\x9f\u2028\u2029\ufffe\uffff]+/g;
 export const FORMULA_PATTERN = /^'*[=+\-@]/;
 
 export function replaceControlCharacters(text: string): string {
-  return text.replace(CONTROL_PATTERN, ' ').trim();
+  const hasControl = CONTROL_PATTERN.test(text);
+  return (hasControl ? text.split(CONTROL_PATTERN).join(' ') : text).trim();
 }

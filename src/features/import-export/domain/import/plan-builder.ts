@@ -54,7 +54,7 @@ export function createPlanBuilder(context: ImportContext): PlanBuilder {
   const skips = createNoteList<SkipReason>();
   const changes = createNoteList<ChangeReason>();
   const fileIds = new Set<string>();
-  const swatchesByText = new Map<string, SwatchColor | undefined>();
+  const swatchesByText = new Map<string, SwatchColor | null>();
   const getNextId = createIdSequence(context.generateId);
   const createdAt = getCurrentTimestamp();
   const firstZIndex = context.savedItems.getNextZIndex();
@@ -71,8 +71,11 @@ export function createPlanBuilder(context: ImportContext): PlanBuilder {
   }
 
   function readColor(text: string, recordNumber: number) {
-    if (!swatchesByText.has(text)) swatchesByText.set(text, matchSwatch(text));
-    const color = swatchesByText.get(text);
+    let color = swatchesByText.get(text);
+    if (color === undefined) {
+      color = matchSwatch(text) ?? null;
+      swatchesByText.set(text, color);
+    }
     if (!color && text.trim()) changes.add('unknownColor', recordNumber);
     return color;
   }
@@ -83,12 +86,10 @@ export function createPlanBuilder(context: ImportContext): PlanBuilder {
     const color =
       (record.color && readColor(record.color, recordNumber)) ||
       (radius ? DEFAULT_CIRCLE_COLOR : context.defaultMarkerColor);
-    if (!radius) {
-      return createMarker({ id, position: record, label, color, createdAt });
-    }
+    const position = record;
+    if (!radius) return createMarker({ id, position, label, color, createdAt });
     const zIndex = firstZIndex + circleCount;
     circleCount += 1;
-    const position = record;
     return createCircle({
       id,
       position,

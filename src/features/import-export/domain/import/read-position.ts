@@ -10,7 +10,13 @@ const WKT_POINT_PATTERN = /^\s*POINT ?Z? ?\(\s*(\S+)\s+([^\s)]+)[^)]*\)\s*$/i;
 const WKT_SHAPE_PATTERN = /^\s*(MULTI|LINESTRING|POLYGON|GEOMETRYCOLLECTION)/;
 
 export function validatePosition(lat: number, lng: number): PositionReading {
-  if (Math.abs(lat) <= MAX_LATITUDE && Math.abs(lng) <= MAX_LONGITUDE) {
+  if (
+    lat >= -MAX_LATITUDE &&
+    lat <= MAX_LATITUDE &&
+    lng >= -MAX_LONGITUDE &&
+    lng <= MAX_LONGITUDE
+  ) {
+    // Adding 0 turns -0 into 0.
     return { lat: lat + 0, lng: lng + 0 };
   }
   if (isNaN(lat) || isNaN(lng)) return 'invalidPosition';
@@ -24,9 +30,9 @@ export function readPosition(
   lngText: string
 ): PositionReading {
   // The fast path. A point rules out the empty and hexadecimal text that
-  // `Number` accepts.
+  // converts to a number too.
   if (latText.includes('.') && lngText.includes('.')) {
-    const position = validatePosition(Number(latText), Number(lngText));
+    const position = validatePosition(+latText, +lngText);
     if (position !== 'invalidPosition') return position;
   }
   const lat = parseDegrees(latText, 'lat');

@@ -44,10 +44,10 @@ export async function planTable(
     if (row.length < columnCount && isUnterminated) {
       return builder.skipRecord('cutShort', rowNumber);
     }
-    const reading =
-      radius === undefined
-        ? NO_RADIUS
-        : readRadius(row[radius] ?? '', getCell(row, unit) ?? '');
+    const radiusCell = radius === undefined ? undefined : row[radius];
+    const reading = radiusCell
+      ? readRadius(radiusCell, getCell(row, unit) ?? '')
+      : NO_RADIUS;
     if (reading.isUnitless) hasUnitlessRadius = true;
     if (reading.problem) return builder.skipRecord(reading.problem, rowNumber);
 

@@ -1,14 +1,11 @@
 import { parseDecimalText } from '@/core/i18n/decimal-text';
 import type { Radius } from '@/features/map/domain/models/radius';
 
-import {
-  convertSourceRadius,
-  findSourceUnit,
-  type SourceUnit,
-} from '../source-radius';
+import { convertSourceRadius, findSourceUnit } from '../source-radius';
 import { findHeaderUnit } from './column-names';
 import type { Table, TableChoices } from './table';
 
+const PLAIN_DECIMAL_PATTERN = /^\d+(?:\.\d+)?$/;
 const CELL_PATTERN = /^([-+−]?[\d.,'’\s]*\d(?:[eE][-+]\d+)?)\s*(\D*)$/;
 const SCIENTIFIC_PATTERN = /^[\d.,]+[eE]/;
 const NO_RADIUS_PATTERN = /^(|-|n\/?a|none|null)$/i;
@@ -44,26 +41,27 @@ export function createRadiusReader(
   }
 
   function readRadius(radiusCell: string, unitCell: string): RadiusReading {
+    if (decimal === '.' && PLAIN_DECIMAL_PATTERN.test(radiusCell)) {
+      return applyUnit(Number(radiusCell), unitCell);
+    }
     if (NO_RADIUS_PATTERN.test(radiusCell)) return {};
     const [, numberText = '', cellUnit] = CELL_PATTERN.exec(radiusCell) ?? [];
     if (!decimal && AMBIGUOUS_PATTERN.test(numberText)) {
       return { problem: 'ambiguousRadius' };
     }
-    const value = parseNumber(numberText);
+    return applyUnit(parseNumber(numberText), cellUnit || unitCell);
+  }
+
+  function applyUnit(value: number, unitText: string): RadiusReading {
     if (value === 0) return {};
-    const unitText = cellUnit || unitCell;
     const fileUnit = unitText ? findSourceUnit(unitText) : headerUnit;
     if (isNaN(value) || (unitText && !fileUnit)) {
       return { problem: 'invalidRadius' };
     }
-    const isUnitless = !fileUnit;
-    const unit: SourceUnit | undefined = fileUnit ?? choices.unit;
+    const unit = fileUnit ?? choices.unit;
     const radius = unit && convertSourceRadius(value, unit);
-    return {
-      radius,
-      isUnitless,
-      problem: radius ? undefined : 'invalidRadius',
-    };
+    const problem = radius ? undefined : 'invalidRadius';
+    return { radius, problem, isUnitless: !fileUnit };
   }
 
   // Few radii are distinct in most tables.
