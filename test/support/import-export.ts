@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
-import { createExportRequest } from '@/features/import-export/domain/export/export-requests';
 import type { ExportFormat } from '@/features/import-export/domain/export/export-formats';
+import { createExportRequest } from '@/features/import-export/domain/export/export-requests';
 import { writeExportFiles } from '@/features/import-export/domain/export/write-export-files';
 import type { ImportContext } from '@/features/import-export/domain/import/import-plan';
 import { readImportFile } from '@/features/import-export/domain/import/read-import-file';

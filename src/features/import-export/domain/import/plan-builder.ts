@@ -31,7 +31,7 @@ const TIMESTAMP_PATTERN = /^\d{4}-\d\d-\d\dT\d\d:\d\d:\d\d\.\d{3}Z$/;
 const Z_INDEX_PATTERN = /^\d{1,9}$/;
 
 /** A marker, or with `radius` a circle. Its position and radius are valid. */
-export interface ImportRecord extends LatLng {
+interface ImportRecord extends LatLng {
   readonly radius?: Radius;
   readonly label?: string;
   readonly color?: string;

@@ -18,7 +18,7 @@ export type ColumnRole =
 export type Columns = Readonly<Partial<Record<ColumnRole, number>>>;
 
 /** Why the user must choose or confirm the position columns. */
-export type ColumnQuestion = 'unnamed' | 'several' | 'axes';
+type ColumnQuestion = 'unnamed' | 'several' | 'axes';
 
 export interface TableLayout {
   readonly delimiter: string;
