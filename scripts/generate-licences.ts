@@ -1,5 +1,5 @@
 // Writes the licence notices of the packages that ship in the app.
-// Usage: npx tsx scripts/generate-licences.ts
+// Usage: npm run generate:licences
 import { existsSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 

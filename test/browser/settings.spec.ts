@@ -4,22 +4,21 @@ const LARGE_CHANGE_TIMEOUT_MS = 60_000;
 
 test('Delete all removes 100,000 items, and Undo restores them', async ({
   app,
-  page,
 }) => {
-  const getConfirmationTitle = async () => {
+  const getConfirmationText = async () => {
     await app.press('Delete all circles and markers');
-    return page.getByRole('dialog').getByRole('heading').innerText();
+    return app.getText(/will be removed/).innerText();
   };
   await app.open({ seed: 'large' });
   await app.press('Settings');
-  const expectedTitle = await getConfirmationTitle();
-  const counts = expectedTitle.replaceAll(',', '').match(/\d+/g)!.map(Number);
+  const expectedText = await getConfirmationText();
+  const counts = expectedText.replaceAll(',', '').match(/\d+/g)!.map(Number);
   expect(counts[0] + counts[1]).toBe(100_000);
 
   await app.confirm('Delete all');
   await app.getButton('Undo').click({ timeout: LARGE_CHANGE_TIMEOUT_MS });
 
-  expect(await getConfirmationTitle()).toBe(expectedTitle);
+  expect(await getConfirmationText()).toBe(expectedText);
 });
 
 test('Delete all is permanent after a restart', async ({ app }) => {

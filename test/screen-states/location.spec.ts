@@ -52,7 +52,7 @@ defineScreenState(
   async ({ app }) => {
     await app.open({ entitlement: 'active', location: 'approximate' });
     await addFollowingCircle(app);
-    await expect(app.getButton('Open settings')).toBeVisible();
+    await expect(app.getButton('Change')).toBeVisible();
   },
   { isMain: true }
 );

@@ -110,6 +110,27 @@ it('stays on, at the latest position, after an edit of the radius', async () => 
   expect(await app.readItems()).toMatchObject([{ followsLocation: true }]);
 });
 
+it('leaves the circle at the latest position when it is switched off', async () => {
+  const app = await renderFollowing();
+  await app.tapMap();
+
+  await editCircle(async () => {
+    await runAction(() => app.location.moveTo(NEXT_POSITION));
+    await toggle('Follow my location');
+  });
+
+  expect(app.map.props.circles).toMatchObject([{ center: NEXT_POSITION }]);
+});
+
+it('disables Save until the first position arrives', async () => {
+  await renderApp({ entitlement: 'active', location: { mode: 'pending' } });
+  await press('Add circle');
+
+  await toggle('Follow my location');
+
+  expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();
+});
+
 it('resumes when its deletion is undone', async () => {
   const app = await renderFollowing();
   await app.tapMap();
@@ -131,8 +152,8 @@ it('tells the user when it runs on approximate location', async () => {
   await toggle('Follow my location');
   await press('Save');
 
-  expect(screen.getByText(/your approximate location/)).toBeOnTheScreen();
-  await press('Open settings');
+  expect(screen.getByText('Following approximate location')).toBeOnTheScreen();
+  await press('Change');
   expect(app.location.getUsage().settingsOpenCount).toBe(1);
 });
 

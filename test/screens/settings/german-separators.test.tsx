@@ -48,5 +48,5 @@ it('groups the count in the confirmation of Delete all', async () => {
 
   await press('Delete all circles and markers');
 
-  expect(screen.getByText('Delete 1.200 markers?')).toBeOnTheScreen();
+  expect(screen.getByText(/^1\.200 markers will be/)).toBeOnTheScreen();
 });

@@ -108,7 +108,7 @@ describe(DELETE_ALL, () => {
 
     await press(DELETE_ALL);
     expect(
-      screen.getByText('Delete 2 circles and 1 marker?')
+      screen.getByText(/^2 circles and 1 marker will be removed/)
     ).toBeOnTheScreen();
     await confirm('Cancel');
 

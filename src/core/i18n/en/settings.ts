@@ -7,9 +7,9 @@ export const settingsText = {
   'settings.privacy': 'Ads and privacy',
 
   'settings.deleteAll': 'Delete all circles and markers',
-  'settings.deleteAll.title': 'Delete {items}?',
+  'settings.deleteAll.title': 'Delete everything?',
   'settings.deleteAll.body':
-    'This clears your whole map. You can undo it for 5 seconds.',
+    '{items} will be removed from your map. You can undo this for 5 seconds.',
   'settings.deleteAll.confirm': 'Delete all',
   'settings.deleteAll.done': '{items} deleted',
 

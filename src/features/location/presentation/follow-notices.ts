@@ -24,7 +24,7 @@ export function createFollowProblemSetter(
     approximate: [
       { key: 'location.follow.approximate' },
       {
-        labelKey: 'location.openSettings',
+        labelKey: 'location.follow.change',
         onPress: () => void openSystemSettings(),
       },
     ],

@@ -4,7 +4,7 @@ import { getLicenceText } from './licences';
 
 const packageNames = catalog.packages.map(({ name }) => name);
 
-it('lists every production dependency (else run scripts/generate-licences.ts)', () => {
+it('lists every production dependency (else npm run generate:licences)', () => {
   expect(packageNames).toEqual(
     expect.arrayContaining(Object.keys(dependencies))
   );

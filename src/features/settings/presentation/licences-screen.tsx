@@ -1,68 +1,86 @@
 import { FlashList } from '@shopify/flash-list';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import { type ReactNode, useState } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { AppDialog } from '@/core/components/app-dialog';
 import { AppText } from '@/core/components/app-text';
-import { Button } from '@/core/components/button';
 import { CardSegment } from '@/core/components/card';
+import { Icon } from '@/core/components/icon';
 import { ListRow } from '@/core/components/list-row';
 import { Page } from '@/core/components/page';
 import { useTranslate } from '@/core/i18n/use-translate';
+import { createStyles } from '@/core/theme/create-styles';
 import { useTheme } from '@/core/theme/theme';
 
 import catalog from '../domain/licence-catalog.json';
-import { getLicenceText, type LicensedPackage } from '../domain/licences';
+import { getLicenceText } from '../domain/licences';
 
 export function LicencesScreen(): ReactNode {
   const t = useTranslate();
+  const styles = useStyles();
   const { spacing } = useTheme();
   const insets = useSafeAreaInsets();
-  const [selectedPackage, setSelectedPackage] = useState<LicensedPackage>();
-  const closeDialog = (): void => setSelectedPackage(undefined);
+  const [expansionByName, setExpansionByName] = useState<
+    Record<string, boolean>
+  >({});
 
   return (
     <Page title={t('licences.title')} isScrollable={false}>
       <FlashList
         data={catalog.packages}
+        extraData={expansionByName}
         keyExtractor={({ name }) => name}
         contentContainerStyle={{ paddingBottom: insets.bottom + spacing.lg }}
         ListHeaderComponent={
-          <AppText color="textSecondary" style={{ marginBottom: spacing.lg }}>
+          <AppText color="textSecondary" style={styles.summary}>
             {t('licences.summary', { count: catalog.packages.length })}
           </AppText>
         }
-        renderItem={({ item, index }) => (
-          <CardSegment
-            isFirst={index === 0}
-            isLast={index === catalog.packages.length - 1}
-          >
-            <ListRow
-              title={item.name}
-              subtitle={item.licence}
-              onPress={() => setSelectedPackage(item)}
-            />
-          </CardSegment>
-        )}
+        renderItem={({ item, index }) => {
+          const isExpanded = expansionByName[item.name] === true;
+          return (
+            <CardSegment
+              isFirst={index === 0}
+              isLast={index === catalog.packages.length - 1}
+            >
+              <ListRow
+                title={item.name}
+                subtitle={item.licence}
+                aria-expanded={isExpanded}
+                trailing={
+                  <Icon
+                    icon={isExpanded ? ChevronUp : ChevronDown}
+                    color="textSecondary"
+                    size="iconSmall"
+                  />
+                }
+                onPress={() =>
+                  setExpansionByName({
+                    ...expansionByName,
+                    [item.name]: !isExpanded,
+                  })
+                }
+              />
+              {isExpanded && (
+                <AppText
+                  variant="caption"
+                  color="textSecondary"
+                  style={styles.licence}
+                >
+                  {getLicenceText(catalog, item) ||
+                    t('licences.noText', { licence: item.licence })}
+                </AppText>
+              )}
+            </CardSegment>
+          );
+        }}
       />
-      {selectedPackage && (
-        <AppDialog
-          title={selectedPackage.name}
-          onDismiss={closeDialog}
-          actions={
-            <Button
-              label={t('common.close')}
-              tone="neutral"
-              onPress={closeDialog}
-            />
-          }
-        >
-          <AppText variant="caption" color="textSecondary">
-            {getLicenceText(catalog, selectedPackage) ||
-              t('licences.noText', { licence: selectedPackage.licence })}
-          </AppText>
-        </AppDialog>
-      )}
     </Page>
   );
 }
+
+const useStyles = createStyles(({ spacing }) => ({
+  summary: { marginBottom: spacing.lg },
+  licence: { paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
+}));

@@ -9,7 +9,7 @@ import type {
   SettingsRepository,
 } from '../domain/settings-repository';
 
-export interface SettingsState {
+interface SettingsState {
   readonly status: 'loading' | 'ready';
   /** The defaults, until they are loaded or if they cannot be read. */
   readonly settings: Settings;

@@ -29,8 +29,8 @@ export function DeleteAllCard(): ReactNode {
     const params = { items: formatItemCounts(state, t) };
     const countedItems = [state.items.getCircles(), state.items.getMarkers()];
     const isConfirmed = await requestConfirmation({
-      title: { key: 'settings.deleteAll.title', params },
-      body: { key: 'settings.deleteAll.body' },
+      title: { key: 'settings.deleteAll.title' },
+      body: { key: 'settings.deleteAll.body', params },
       confirmKey: 'settings.deleteAll.confirm',
       isDestructive: true,
     });
