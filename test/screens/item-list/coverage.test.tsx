@@ -3,6 +3,7 @@ import { renderApp } from '@test/support/render-app';
 import { confirm, fill, press } from '@test/support/user-actions';
 import { screen } from 'expo-router/testing-library';
 
+import * as coverageModule from '@/features/item-list/domain/coverage/compute-coverage';
 import type { MapItem } from '@/features/map/domain/models/map-item';
 
 import { getRowTitles, openSaved, selectAll } from './saved-support';
@@ -67,6 +68,24 @@ describe('the coverage sheet', () => {
     expect(screen.getByText('6.283 km²')).toBeVisible();
     await press('Undo');
     expect(screen.getByText('25.133 km²')).toBeVisible();
+  });
+
+  it('shows progress for a long measurement, which Cancel ends', async () => {
+    await openSaved();
+    await selectAll();
+    const measurement = jest
+      .spyOn(coverageModule, 'computeCoverage')
+      .mockImplementation((_circles, _markers, options) => {
+        options!.onProgress!(0.4);
+        return new Promise(() => {});
+      });
+    await press('Coverage');
+    expect(screen.getByRole('progressbar')).toHaveAccessibilityValue({
+      now: 40,
+    });
+    await press('Cancel');
+    expect(measurement.mock.calls[0][2]!.signal!.aborted).toBe(true);
+    measurement.mockRestore();
   });
 
   it('returns to the map when it is opened with no selection', async () => {

@@ -105,6 +105,16 @@ describe('selection in Saved', () => {
     );
   });
 
+  it('ends when Undo removes the selected circles', async () => {
+    await openSaved();
+    await selectAll();
+    await press('Draw circles');
+    await confirm('Draw circles');
+    await selectAll();
+    await press('Undo');
+    expect(screen.queryByText(/selected$/)).toBeNull();
+  });
+
   it('deletes nothing when the confirmation is cancelled', async () => {
     const app = await openSaved();
     await selectAll();

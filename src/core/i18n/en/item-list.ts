@@ -68,6 +68,7 @@ export const itemListText = {
 
   'coverage.title': 'Coverage',
   'coverage.measuring': 'Measuring…',
+  'coverage.unknown': '–',
   'coverage.union': 'Covered in total',
   'coverage.unionNote': 'Overlaps count once',
   'coverage.common': 'Common to all',

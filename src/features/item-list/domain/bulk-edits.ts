@@ -1,5 +1,4 @@
 import { mapInSlices, type TaskOptions } from '@/core/scheduling/time-slicing';
-import type { ItemQueries } from '@/features/map/domain/item-queries';
 import type { ItemChange } from '@/features/map/domain/models/item-change';
 import {
   createCircle,
@@ -10,27 +9,9 @@ import type { Circle, Marker } from '@/features/map/domain/models/map-item';
 import type { Radius } from '@/features/map/domain/models/radius';
 import type { SwatchColor } from '@/features/map/domain/models/swatch';
 
+import type { SelectedItems } from './selected-items';
+
 type ProgressCallback = TaskOptions['onProgress'];
-
-export interface SelectedItems {
-  readonly circles: readonly Circle[];
-  readonly markers: readonly Marker[];
-}
-
-/** Looks `ids` up in their order, skipping those that were deleted. */
-export function findSelectedItems(
-  items: ItemQueries,
-  ids: ReadonlySet<string>
-): SelectedItems {
-  const circles: Circle[] = [];
-  const markers: Marker[] = [];
-  ids.forEach((id) => {
-    const item = items.getItem(id);
-    if (item?.kind === 'circle') circles.push(item);
-    if (item?.kind === 'marker') markers.push(item);
-  });
-  return { circles, markers };
-}
 
 export async function createRecolorChange(
   { circles, markers }: SelectedItems,

@@ -29,7 +29,7 @@ export interface ItemListState {
   /** The completed fraction, while an index takes long enough to yield. */
   readonly progress?: number;
   /** The circles that the coverage sheet measures; too many for a route. */
-  readonly coverageCircleIds: ReadonlySet<string>;
+  readonly coverageCircleIds: readonly string[];
 
   /**
    * Builds the index after the running one, replacing a waiting request of the
@@ -58,7 +58,7 @@ export function createItemListStore(): ItemListStore {
   return createStore<ItemListState>((set, get) => ({
     sortOrder: 'newest',
     results: {},
-    coverageCircleIds: new Set(),
+    coverageCircleIds: [],
 
     async requestIndex(newRequest) {
       waitingRequests.set(newRequest.kind, newRequest);

@@ -6,17 +6,20 @@ import {
 } from '@/features/map/domain/camera-targets';
 import { useMapServices } from '@/features/map/presentation/map-context';
 
-import { findSelectedItems } from '../../domain/bulk-edits';
 import { findItemBounds } from '../../domain/find-item-bounds';
+import { findSelectedItems } from '../../domain/selected-items';
 import { useAsyncValue } from './_use-async-value';
 
 /** Frames the circles once: one that moves later leaves the camera alone. */
 export function useCameraTarget(
-  ids: ReadonlySet<string>
+  ids: readonly string[]
 ): CameraTarget | undefined {
   const { itemStore } = useMapServices();
   const findTarget = useCallback(async () => {
-    const { circles } = findSelectedItems(itemStore.getState().items, ids);
+    const { circles } = await findSelectedItems(
+      itemStore.getState().items,
+      ids
+    );
     const bounds = await findItemBounds(circles);
     return bounds && createBoundsTarget(bounds);
   }, [itemStore, ids]);

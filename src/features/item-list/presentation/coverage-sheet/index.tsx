@@ -7,7 +7,10 @@ import { IconBadge } from '@/core/components/icon-badge';
 import { SectionTitle } from '@/core/components/section-title';
 import { useCoreServices } from '@/core/context/core-context';
 import { formatCoordinates } from '@/features/map/domain/measurement-format';
-import { getItemPosition } from '@/features/map/domain/models/map-item';
+import {
+  type Circle,
+  getItemPosition,
+} from '@/features/map/domain/models/map-item';
 import { ItemRow } from '@/features/map/presentation/components/item-row';
 import {
   MapSheet,
@@ -21,22 +24,33 @@ import {
 import { useItemListState } from '../item-list-context';
 import { useRowLimit } from '../use-row-limit';
 import { CoverageSummary } from './_coverage-summary';
-import { ProgressCard } from './_progress-card';
+import { CoverageProgress } from './_coverage-progress';
 import { UncoveredCard } from './_uncovered-card';
 import { useCameraTarget } from './_use-camera-target';
-import { useCircles, useCoverage } from './_use-coverage';
+import { useCircles } from './_use-circles';
+import { useCoverage } from './_use-coverage';
 import { useMarkersByName } from './_use-markers-by-name';
 
 export function CoverageSheet(): ReactNode {
-  // Unmounting stops the measurement while another screen is on top.
-  return useIsFocused() ? <CoverageContent /> : null;
-}
-
-function CoverageContent(): ReactNode {
-  const { translate: t, locale } = useCoreServices();
-  const { overlayStore } = useMapServices();
   const circleIds = useItemListState((state) => state.coverageCircleIds);
   const circles = useCircles(circleIds);
+  // Unmounting stops the measurement while another screen is on top.
+  if (!useIsFocused() || !circles) return null;
+  if (circles.length === 0) return <Redirect href="/" />;
+  return <CoverageContent circleIds={circleIds} circles={circles} />;
+}
+
+interface CoverageContentProps {
+  readonly circleIds: readonly string[];
+  readonly circles: readonly Circle[];
+}
+
+function CoverageContent({
+  circleIds,
+  circles,
+}: CoverageContentProps): ReactNode {
+  const { translate: t, locale } = useCoreServices();
+  const { overlayStore } = useMapServices();
   const markers = useItemState((state) => state.items.getMarkers());
   const state = useCoverage(circles, markers);
   const coverage = state.status === 'ready' ? state.coverage : undefined;
@@ -51,7 +65,6 @@ function CoverageContent(): ReactNode {
     return () => overlayStore.setState({ highlightedOutline: undefined });
   }, [overlayStore, highlightedOutline]);
 
-  if (circles.length === 0) return <Redirect href="/" />;
   return (
     <MapSheet
       label={t('coverage.title')}
@@ -86,7 +99,7 @@ function CoverageContent(): ReactNode {
       onEndReached={raiseRowLimit}
     >
       {state.status === 'measuring' ? (
-        <ProgressCard fraction={state.progress} />
+        <CoverageProgress fraction={state.progress} />
       ) : (
         <CoverageSummary circles={circles} coverage={state.coverage} />
       )}

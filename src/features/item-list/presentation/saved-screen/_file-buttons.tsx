@@ -4,10 +4,13 @@ import { type ReactNode, useState } from 'react';
 
 import { IconButton } from '@/core/components/icon-button';
 import { useTranslate } from '@/core/i18n/use-translate';
+import { useNotifications } from '@/core/notifications/use-notifications';
 import { ExportDialog } from '@/features/import-export/presentation/components/export-dialog';
 import { useFileActions } from '@/features/import-export/presentation/use-file-actions';
 import type { MapItem } from '@/features/map/domain/models/map-item';
+import { useMapServices } from '@/features/map/presentation/map-context';
 
+import { findSelectedItems } from '../../domain/selected-items';
 import type { Selection } from './_use-selection';
 
 interface FileButtonsProps {
@@ -18,11 +21,22 @@ interface FileButtonsProps {
 /** Export takes the selection in selection mode, and otherwise everything. */
 export function FileButtons({
   hasItems,
-  selection: { ids, circles, markers, itemCount },
+  selection: { ids, itemCount, listIds },
 }: FileButtonsProps): ReactNode {
   const t = useTranslate();
+  const { itemStore } = useMapServices();
+  const { runWithProgress } = useNotifications();
   const { startImport } = useFileActions();
   const [request, setRequest] = useState<{ items?: readonly MapItem[] }>();
+
+  async function exportSelection(): Promise<void> {
+    const { circles, markers } = await runWithProgress(
+      'common.working',
+      (onProgress) =>
+        findSelectedItems(itemStore.getState().items, listIds(), onProgress)
+    );
+    setRequest({ items: [...circles, ...markers] });
+  }
 
   return (
     <>
@@ -37,7 +51,7 @@ export function FileButtons({
         icon={Share}
         label={t('saved.export')}
         isDisabled={ids ? itemCount === 0 : !hasItems}
-        onPress={() => setRequest({ items: ids && [...circles, ...markers] })}
+        onPress={() => (ids ? void exportSelection() : setRequest({}))}
       />
       {request && (
         <ExportDialog

@@ -79,6 +79,5 @@ const useStyles = createStyles(({ spacing }) => ({
     justifyContent: 'space-between',
     columnGap: spacing.sm,
     marginTop: spacing.xs,
-    marginBottom: -spacing.md,
   },
 }));

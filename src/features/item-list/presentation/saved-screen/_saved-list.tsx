@@ -73,7 +73,7 @@ export function SavedList({
         <SavedRow
           item={row.item}
           origin={origin}
-          isSelected={ids?.has(row.item.id)}
+          isSelected={ids?.[row.item.kind].has(row.item.id)}
           onToggle={toggleItem}
         />
       </CardSegment>

@@ -25,7 +25,7 @@ interface SavedRowProps {
   readonly origin?: LatLng;
   /** Unset outside selection mode. */
   readonly isSelected?: boolean;
-  readonly onToggle: (id: string) => void;
+  readonly onToggle: (item: MapItem) => void;
 }
 
 export const SavedRow = memo(function SavedRow({
@@ -38,7 +38,7 @@ export const SavedRow = memo(function SavedRow({
   const item =
     useItemState((state) => state.items.getItem(listedItem.id)) ?? listedItem;
   const subtitle = useSubtitle(item, origin);
-  const toggleItem = (): void => onToggle(item.id);
+  const toggleItem = (): void => onToggle(item);
 
   if (isSelected === undefined) {
     return <ItemRow item={item} subtitle={subtitle} onLongPress={toggleItem} />;

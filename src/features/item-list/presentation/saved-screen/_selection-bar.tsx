@@ -26,7 +26,7 @@ export function SelectionBar({
   const styles = useStyles();
   const actions = useSelectionActions(selection);
   const [dialogName, setDialogName] = useState<SelectionDialogName>();
-  const hasNoCircle = selection.circles.length === 0;
+  const hasNoCircle = selection.circleCount === 0;
   const isEmpty = selection.itemCount === 0;
   useBackButton(selection.end);
 
@@ -60,7 +60,7 @@ export function SelectionBar({
         <BarTile
           icon={CirclePlus}
           label={t('selection.drawCircles')}
-          isDisabled={selection.markers.length === 0}
+          isDisabled={selection.markerCount === 0}
           onPress={() => setDialogName('drawCircles')}
         />
         <BarTile
@@ -88,13 +88,24 @@ function BarTile(props: ComponentProps<typeof ActionTile>): ReactNode {
     (sizes.badgeLarge + spacing.xs) * useWindowDimensions().fontScale;
   return (
     <View style={[useStyles().tile, { width }]}>
-      <ActionTile tone="tonal" {...props} />
+      <ActionTile {...props} />
     </View>
   );
 }
 
-const useStyles = createStyles(({ spacing }) => ({
-  bar: { flexGrow: 0, marginHorizontal: -spacing.lg },
-  tiles: { flexGrow: 1, gap: spacing.xs, paddingHorizontal: spacing.lg },
+const useStyles = createStyles(({ colors, sizes, spacing }) => ({
+  bar: {
+    flexGrow: 0,
+    marginHorizontal: -spacing.lg,
+    marginTop: -spacing.sm,
+    borderTopWidth: sizes.hairline,
+    borderColor: colors.separator,
+  },
+  tiles: {
+    flexGrow: 1,
+    gap: spacing.xs,
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.sm,
+  },
   tile: { flexGrow: 1, flexDirection: 'row' },
 }));

@@ -5,6 +5,8 @@ import { AppText } from '@/core/components/app-text';
 import { Button } from '@/core/components/button';
 import { useTranslate } from '@/core/i18n/use-translate';
 import { SwatchPicker } from '@/features/map/presentation/components/swatch-picker';
+import { formatItemCounts } from '@/features/map/presentation/item-text';
+import { useItemState } from '@/features/map/presentation/map-context';
 import { useSettings } from '@/features/settings/presentation/settings-context';
 
 import { RadiusDialog } from './_radius-dialog';
@@ -30,7 +32,8 @@ export function SelectionDialog({
   const actions = useSelectionActions(selection);
   const unit = useSettings((settings) => settings.defaultUnit);
   const defaultRadius = { radiusValue: INITIAL_RADIUS_BY_UNIT[unit], unit };
-  const { circles, markers } = selection;
+  const [firstCircleId = ''] = selection.ids?.circle ?? [];
+  const firstItem = useItemState((state) => state.items.getItem(firstCircleId));
 
   switch (name) {
     case 'recolor':
@@ -47,7 +50,9 @@ export function SelectionDialog({
           }
         >
           <AppText color="textSecondary">
-            {t('selection.recolorBody', { items: actions.itemCountText })}
+            {t('selection.recolorBody', {
+              items: formatItemCounts(selection, t),
+            })}
           </AppText>
           <SwatchPicker
             value={undefined}
@@ -63,9 +68,11 @@ export function SelectionDialog({
         <RadiusDialog
           title={t('selection.setRadius')}
           body={t('selection.setRadiusBody', {
-            items: t('item.circleCount', { count: circles.length }),
+            items: t('item.circleCount', { count: selection.circleCount }),
           })}
-          initialRadius={circles[0] ?? defaultRadius}
+          initialRadius={
+            firstItem?.kind === 'circle' ? firstItem : defaultRadius
+          }
           onConfirm={(radius) => void actions.setRadius(radius)}
           onClose={onClose}
         />
@@ -74,7 +81,9 @@ export function SelectionDialog({
       return (
         <RadiusDialog
           title={t('selection.drawCircles')}
-          body={t('selection.drawCirclesBody', { count: markers.length })}
+          body={t('selection.drawCirclesBody', {
+            count: selection.markerCount,
+          })}
           initialRadius={defaultRadius}
           onConfirm={(radius) => void actions.drawCircles(radius)}
           onClose={onClose}

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 
 import { useCoreServices } from '@/core/context/core-context';
-import type { MessageKey } from '@/core/i18n/message';
+import type { Message } from '@/core/i18n/message';
 import { useNotifications } from '@/core/notifications/use-notifications';
 import type { TaskOptions } from '@/core/scheduling/time-slicing';
 import type { ItemChange } from '@/features/map/domain/models/item-change';
@@ -16,12 +16,20 @@ import {
   createRadiusChange,
   createRecolorChange,
 } from '../../domain/bulk-edits';
+import { scaleProgress } from '../../domain/scale-progress';
+import {
+  findSelectedItems,
+  type SelectedItems,
+} from '../../domain/selected-items';
 import { useItemListStore } from '../item-list-context';
 import type { Selection } from './_use-selection';
 
+type CreateChange = (
+  items: SelectedItems,
+  onProgress: TaskOptions['onProgress']
+) => Promise<ItemChange>;
+
 interface SelectionActions {
-  /** Such as "2 circles and 1 marker". */
-  readonly itemCountText: string;
   recolorItems(color: SwatchColor): Promise<void>;
   setRadius(radius: Radius): Promise<void>;
   drawCircles(radius: Radius): Promise<void>;
@@ -30,43 +38,52 @@ interface SelectionActions {
 }
 
 export function useSelectionActions(selection: Selection): SelectionActions {
-  const { circles, markers } = selection;
   const { translate: t, generateId } = useCoreServices();
   const { itemStore } = useMapServices();
   const itemListStore = useItemListStore();
   const { runWithProgress, requestConfirmation } = useNotifications();
   const applyUndoableChange = useUndoableChange();
-  const itemCountText = formatItemCounts(
-    { circleCount: circles.length, markerCount: markers.length },
-    t
-  );
+  const params = {
+    items: formatItemCounts(selection, t),
+    count: selection.itemCount,
+  };
+  const getCircleParams = (count: number): Message['params'] => ({
+    items: t('item.circleCount', { count }),
+  });
 
   async function applyEdit(
-    createChange: (
-      onProgress: TaskOptions['onProgress']
-    ) => Promise<ItemChange>,
-    key: MessageKey,
-    items: string
+    createChange: CreateChange,
+    message: Message
   ): Promise<void> {
-    const change = await runWithProgress('common.working', createChange);
-    await applyUndoableChange(change, { key, params: { items } });
+    const change = await runWithProgress(
+      'common.working',
+      async (onProgress) => {
+        const items = await findSelectedItems(
+          itemStore.getState().items,
+          selection.listIds(),
+          scaleProgress(onProgress, 0, 0.2)
+        );
+        return createChange(items, scaleProgress(onProgress, 0.2, 1));
+      }
+    );
+    await applyUndoableChange(change, message);
   }
 
   return {
-    itemCountText,
-
     recolorItems: (color) =>
       applyEdit(
-        (onProgress) => createRecolorChange(selection, color, onProgress),
-        'selection.recolored',
-        itemCountText
+        (items, onProgress) => createRecolorChange(items, color, onProgress),
+        { key: 'selection.recolored', params }
       ),
 
     setRadius: (radius) =>
       applyEdit(
-        (onProgress) => createRadiusChange(circles, radius, onProgress),
-        'selection.radiusSet',
-        t('item.circleCount', { count: circles.length })
+        ({ circles }, onProgress) =>
+          createRadiusChange(circles, radius, onProgress),
+        {
+          key: 'selection.radiusSet',
+          params: getCircleParams(selection.circleCount),
+        }
       ),
 
     async drawCircles(radius) {
@@ -74,14 +91,16 @@ export function useSelectionActions(selection: Selection): SelectionActions {
       const options = { radius, firstZIndex, generateId };
       selection.end();
       await applyEdit(
-        (onProgress) => createCirclesChange(markers, options, onProgress),
-        'selection.circlesDrawn',
-        t('item.circleCount', { count: markers.length })
+        ({ markers }, onProgress) =>
+          createCirclesChange(markers, options, onProgress),
+        {
+          key: 'selection.circlesDrawn',
+          params: getCircleParams(selection.markerCount),
+        }
       );
     },
 
     async confirmAndDelete() {
-      const params = { items: itemCountText, count: selection.itemCount };
       const isConfirmed = await requestConfirmation({
         title: { key: 'selection.deleteTitle', params },
         body: { key: 'selection.deleteBody', params },
@@ -91,14 +110,15 @@ export function useSelectionActions(selection: Selection): SelectionActions {
       if (!isConfirmed) return;
       selection.end();
       await applyUndoableChange(
-        { deletedIds: [...circles, ...markers].map(({ id }) => id) },
+        { deletedIds: selection.listIds() },
         { key: 'selection.deleted', params }
       );
     },
 
     openCoverage() {
-      const coverageCircleIds = new Set(circles.map(({ id }) => id));
-      itemListStore.setState({ coverageCircleIds });
+      itemListStore.setState({
+        coverageCircleIds: selection.listIds('circle'),
+      });
       router.dismissTo('/coverage');
     },
   };

@@ -1,67 +1,90 @@
-import { useCallback, useMemo, useState } from 'react';
+import { useCallback, useEffect, useMemo, useState } from 'react';
 
 import { playHaptic } from '@/core/haptics/play-haptic';
-import { useItemState } from '@/features/map/presentation/map-context';
+import type { MapItem } from '@/features/map/domain/models/map-item';
+import { useMapServices } from '@/features/map/presentation/map-context';
 
-import { findSelectedItems, type SelectedItems } from '../../domain/bulk-edits';
-import type { ListSection } from '../../domain/listing/list-rows';
+import type { ItemKind, ListSection } from '../../domain/listing/list-rows';
 
-export interface Selection extends SelectedItems {
+type IdsByKind = Readonly<Record<ItemKind, ReadonlySet<string>>>;
+
+const NO_IDS: IdsByKind = { circle: new Set(), marker: new Set() };
+
+export interface Selection {
   /** Unset outside selection mode. A new search keeps the selection. */
-  readonly ids?: ReadonlySet<string>;
+  readonly ids?: IdsByKind;
+  readonly circleCount: number;
+  readonly markerCount: number;
   readonly itemCount: number;
   readonly hasAllMatches: boolean;
+  /** Returns the ids of one kind, or of both, in the order of selection. */
+  listIds(kind?: ItemKind): string[];
   start(): void;
   end(): void;
   /** Also starts selection mode. */
-  toggleItem(id: string): void;
+  toggleItem(item: MapItem): void;
   /** Selects every match of the current search, or deselects them all. */
   toggleAllMatches(): void;
 }
 
 export function useSelection(sections: readonly ListSection[]): Selection {
-  const items = useItemState((state) => state.items);
-  const [ids, setIds] = useState<ReadonlySet<string>>();
-  const { circles, markers } = useMemo(
-    () => findSelectedItems(items, ids ?? new Set()),
-    [items, ids]
-  );
+  const { itemStore } = useMapServices();
+  const [activeIds, setIds] = useState<IdsByKind>();
+  const ids = activeIds ?? NO_IDS;
   const hasAllMatches = useMemo(
     () =>
-      sections.length > 0 &&
-      sections.every((section) =>
-        section.items.every(({ id }) => ids?.has(id))
+      sections.every(
+        ({ kind, items }) =>
+          ids[kind].size >= items.length &&
+          items.every(({ id }) => ids[kind].has(id))
       ),
     [sections, ids]
   );
 
-  const toggleItem = useCallback((id: string) => {
+  // Undo can delete selected items, which would leave the counts wrong.
+  useEffect(
+    () =>
+      itemStore.subscribe((state, previous) => {
+        if (
+          state.circleCount < previous.circleCount ||
+          state.markerCount < previous.markerCount
+        ) {
+          setIds(undefined);
+        }
+      }),
+    [itemStore]
+  );
+
+  const toggleItem = useCallback(({ id, kind }: MapItem) => {
     playHaptic('select');
-    setIds((previousIds) => {
-      const nextIds = new Set(previousIds);
-      if (!nextIds.delete(id)) nextIds.add(id);
-      return nextIds;
+    setIds((previousIds = NO_IDS) => {
+      const kindIds = new Set(previousIds[kind]);
+      if (!kindIds.delete(id)) kindIds.add(id);
+      return { ...previousIds, [kind]: kindIds };
     });
   }, []);
 
   function toggleAllMatches(): void {
-    const nextIds = new Set(ids);
-    for (const section of sections) {
-      section.items.forEach(({ id }) =>
-        hasAllMatches ? nextIds.delete(id) : nextIds.add(id)
+    const nextIds = { ...ids };
+    for (const { kind, items } of sections) {
+      const kindIds = new Set(ids[kind]);
+      items.forEach(({ id }) =>
+        hasAllMatches ? kindIds.delete(id) : kindIds.add(id)
       );
+      nextIds[kind] = kindIds;
     }
     playHaptic('select');
     setIds(nextIds);
   }
 
   return {
-    ids,
-    circles,
-    markers,
-    itemCount: circles.length + markers.length,
+    ids: activeIds,
+    circleCount: ids.circle.size,
+    markerCount: ids.marker.size,
+    itemCount: ids.circle.size + ids.marker.size,
     hasAllMatches,
-    start: () => setIds(new Set()),
+    listIds: (kind) => (kind ? [...ids[kind]] : [...ids.circle, ...ids.marker]),
+    start: () => setIds(NO_IDS),
     end: () => setIds(undefined),
     toggleItem,
     toggleAllMatches,
