@@ -69,7 +69,7 @@ const useStyles = createStyles(
     segment: {
       flexGrow: 1,
       justifyContent: 'center',
-      paddingHorizontal: spacing.xs,
+      paddingHorizontal: spacing.xxs,
       borderRadius: radii.small,
     },
     selected: {

@@ -49,6 +49,7 @@ const tokens = {
       '0px 1px 3px rgba(20, 22, 28, 0.1), 0px 8px 24px rgba(20, 22, 28, 0.12)',
   },
   durations: { fade: 180, camera: 350 },
+  springs: { sheet: { duration: 300, dampingRatio: 1 } },
   blurIntensity: 40,
   /** Caps text scaling in chrome whose size is fixed, such as map labels. */
   maxChromeFontScale: 1.4,

@@ -19,6 +19,8 @@ const PreciseDecimal = Decimal.clone({ precision: 30 });
 const PI = new PreciseDecimal('3.14159265358979323846264338328');
 
 const AREA_DIGIT_COUNT = 3;
+/** From here up, the decimals of a floating-point area would be noise. */
+const MIN_WHOLE_AREA = 1e9;
 const SURFACE_AREA_TOLERANCE = 0.001;
 
 export function getAreaUnit(unit: RadiusUnit): string {
@@ -41,7 +43,10 @@ export function formatSquareMeters(
   separators: NumberSeparators
 ): string {
   const area = new PreciseDecimal(squareMeters / METERS_PER_UNIT[unit] ** 2);
-  return `${formatAreaValue(area, separators)} ${getAreaUnit(unit)}`;
+  const text = area.gte(MIN_WHOLE_AREA)
+    ? formatDecimalText(area.toFixed(0), separators)
+    : formatAreaValue(area, separators);
+  return `${text} ${getAreaUnit(unit)}`;
 }
 
 /** Formats the area on the sphere if it is over 0.1% below π × r². */

@@ -19,7 +19,7 @@ export function SheetHandle({
   const styles = useStyles();
   const bar = <View style={styles.bar} />;
 
-  if (!onPress) return <View style={styles.target}>{bar}</View>;
+  if (!onPress) return <View style={[styles.target, styles.inert]}>{bar}</View>;
   return (
     <Touchable
       aria-label={t(isExpanded ? 'common.showLess' : 'common.showMore')}
@@ -42,6 +42,7 @@ const useStyles = createStyles(({ colors, radii, sizes, spacing }) => ({
     height: sizes.touchTarget,
     paddingTop: spacing.sm,
   },
+  inert: { pointerEvents: 'none' },
   bar: {
     width: sizes.badge,
     height: spacing.xs + sizes.hairline,

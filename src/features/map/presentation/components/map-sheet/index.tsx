@@ -5,6 +5,7 @@ import { useIsTablet } from '@/core/theme/use-is-tablet';
 
 import { returnToMap } from '../../map-navigation';
 import { BottomPanel } from './_bottom-panel';
+import { FormPanel } from './_form-panel';
 import { SidePanel } from './_side-panel';
 import type { MapSheetProps } from './sheet-props';
 
@@ -18,7 +19,8 @@ export function MapSheet<Row>({
   onClose = returnToMap,
   ...props
 }: MapSheetProps<Row>): ReactNode {
-  const Panel = useIsTablet() ? SidePanel : BottomPanel;
+  const PhonePanel = props.isForm ? FormPanel : BottomPanel;
+  const Panel = useIsTablet() ? SidePanel : PhonePanel;
   if (!useIsFocused()) return null;
   return <Panel {...props} onClose={onClose} />;
 }

@@ -18,7 +18,7 @@ export interface MapSheetProps<Row> {
   readonly cameraTarget?: CameraTarget;
   /** Called by a swipe down and the back button. Defaults to `returnToMap`. */
   readonly onClose?: () => void;
-  readonly isSwipeDisabled?: boolean;
+
   /** A form has one height, and scrolls above the keyboard. */
   readonly isForm?: boolean;
   /** The end of the content that stays in view as the sheet resizes. */

@@ -55,10 +55,11 @@ export function CenterCard({ form, onActivate }: CenterCardProps): ReactNode {
 }
 
 const useStyles = createStyles(({ spacing }) => ({
-  card: { gap: spacing.sm },
+  card: { gap: spacing.sm, paddingHorizontal: spacing.md },
   captions: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'space-between',
+    paddingHorizontal: spacing.xs,
   },
 }));

@@ -56,7 +56,7 @@ export function EditorForm({
           }
           cameraTarget={cameraTarget}
           scrollAnchor={scrollAnchor}
-          isSwipeDisabled={isDirty}
+
           onClose={isDirty ? () => void confirmDiscard() : goBack}
         >
           <Card isPadded>
