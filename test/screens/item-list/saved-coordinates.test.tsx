@@ -41,7 +41,8 @@ describe('coordinates in the search field', () => {
 
   it('offers the swapped pair when longitude comes first', async () => {
     const app = await search('151.14, -33.95');
-    await press('Use -33.950000, 151.140000');
+    expect(screen.getByText(/-33.950000, 151.140000/)).toBeVisible();
+    await press('Swap them');
     await press('Go there');
     expect(app.map.cameraMoves.at(-1)).toMatchObject(SYDNEY);
   });

@@ -136,6 +136,7 @@ describe('parseCoordinates with a link', () => {
     ['https://maps.apple/p/AbCd', 'shortLink'],
     ['https://maps.google.com/?q=12,5th+Avenue', 'linkWithoutPosition'],
     ['geo:0,0?q=221B+Baker+Street', 'linkWithoutPosition'],
+    ['geo:0,0?z=3&q=Baker+Street', 'linkWithoutPosition'],
     ['geo:48.2,16.37;crs=moon-2011', 'linkWithoutPosition'],
     ['https://example.com/maps/?ll=37.6,55.7', 'unsupportedLink'],
   ])('explains why %s has no position', (text, key) => {

@@ -35,7 +35,7 @@ const VIEW_CENTER_PATTERNS = [
   matchParameter('center|sll|viewpoint'),
   // `geo:0,0?q=` is a search with no position. Only WGS 84 is accepted.
   new RegExp(
-    String.raw`^geo:(?![0.]+,[0.]+\?q=)(?!.*;crs=(?!wgs84))${PAIR}(?:,[-\d.]+)?(?=[;?]|$)`,
+    String.raw`^geo:(?![0.]+,[0.]+\?(?:.*&)?q=)(?!.*;crs=(?!wgs84))${PAIR}(?:,[-\d.]+)?(?=[;?]|$)`,
     'i'
   ),
 ];

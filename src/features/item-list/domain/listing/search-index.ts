@@ -93,7 +93,7 @@ export function searchItems(
   while (offset >= 0) {
     while ((endOffsets[index] ?? Infinity) <= offset) index += 1;
     const item = items[index];
-    if (item) matches.push(item);
+    if (item !== undefined) matches.push(item);
     offset = text.indexOf(searchText, endOffsets[index]);
   }
   return matches;

@@ -40,7 +40,11 @@ export function NoMatchState({
         title={t('saved.noMatchTitle')}
         body={t('saved.noMatchBody')}
       >
-        <AppText variant="caption" color="textSecondary" style={styles.advice}>
+        <AppText
+          variant="caption"
+          color="textSecondary"
+          style={styles.centeredText}
+        >
           {t(error)}
         </AppText>
       </StatusPanel>
@@ -56,14 +60,20 @@ export function NoMatchState({
       body={t(error)}
     >
       {coordinates !== undefined && (
-        <Button
-          label={t('saved.useSwapped', { coordinates })}
-          tone="tonal"
-          onPress={() => onChangeQuery(coordinates)}
-        />
+        <>
+          <AppText variant="row" style={styles.centeredText}>
+            {t('saved.didYouMean', { coordinates })}
+          </AppText>
+          <Button
+            label={t('saved.swap')}
+            onPress={() => onChangeQuery(coordinates)}
+          />
+        </>
       )}
     </StatusPanel>
   );
 }
 
-const useStyles = createStyles(() => ({ advice: { textAlign: 'center' } }));
+const useStyles = createStyles(() => ({
+  centeredText: { textAlign: 'center' },
+}));

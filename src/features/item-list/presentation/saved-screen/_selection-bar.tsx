@@ -2,15 +2,14 @@ import Blend from 'lucide-react-native/icons/blend';
 import CirclePlus from 'lucide-react-native/icons/circle-plus';
 import Palette from 'lucide-react-native/icons/palette';
 import Radius from 'lucide-react-native/icons/radius';
-import Trash from 'lucide-react-native/icons/trash-2';
+import Trash from 'lucide-react-native/icons/trash';
 import { type ComponentProps, type ReactNode, useState } from 'react';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
 import { ActionTile } from '@/core/components/action-tile';
 import { useTranslate } from '@/core/i18n/use-translate';
 import { useBackButton } from '@/core/navigation/use-back-button';
 import { createStyles } from '@/core/theme/create-styles';
-import { useTheme } from '@/core/theme/theme';
 
 import { SelectionDialog, type SelectionDialogName } from './_selection-dialog';
 import type { Selection } from './_use-selection';
@@ -82,12 +81,10 @@ export function SelectionBar({
   );
 }
 
+/** In a column, the tile is as wide as its label at any text size. */
 function BarTile(props: ComponentProps<typeof ActionTile>): ReactNode {
-  const { sizes, spacing } = useTheme();
-  const width =
-    (sizes.badgeLarge + spacing.xs) * useWindowDimensions().fontScale;
   return (
-    <View style={[useStyles().tile, { width }]}>
+    <View style={useStyles().tile}>
       <ActionTile {...props} />
     </View>
   );
@@ -107,5 +104,5 @@ const useStyles = createStyles(({ colors, sizes, spacing }) => ({
     paddingHorizontal: spacing.lg,
     paddingTop: spacing.sm,
   },
-  tile: { flexGrow: 1, flexDirection: 'row' },
+  tile: { flexGrow: 1, minWidth: sizes.button },
 }));

@@ -15,7 +15,9 @@ export function SortProgress(): ReactNode {
   return (
     <View style={styles.gap}>
       {progress !== undefined && (
-        <ProgressBar label={t('saved.sorting')} fraction={progress} />
+        <View style={styles.bar}>
+          <ProgressBar label={t('saved.sorting')} fraction={progress} />
+        </View>
       )}
     </View>
   );
@@ -23,4 +25,5 @@ export function SortProgress(): ReactNode {
 
 const useStyles = createStyles(({ spacing }) => ({
   gap: { height: spacing.md, justifyContent: 'center' },
+  bar: { transform: [{ scaleY: 0.5 }] },
 }));
