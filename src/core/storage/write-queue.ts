@@ -18,7 +18,7 @@ export interface WriteQueue {
    * whether everything is stored. Never rejects.
    */
   flushWrites(): Promise<boolean>;
-  /** True while the last write to `key` has failed and awaits its retry. */
+  /** True from a failed write to `key` until a later one succeeds. */
   hasFailedWrite(key: string): boolean;
 }
 
@@ -33,7 +33,8 @@ export function createWriteQueue({
   onErrorChange,
 }: WriteQueueOptions): WriteQueue {
   const waitingWrites = new Map<string, GetValue>();
-  const failedWrites = new Map<string, GetValue>();
+  const retryWrites = new Map<string, GetValue>();
+  const failedKeys = new Set<string>();
   let runningTask: Promise<boolean> | undefined;
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
   let retryDelayMs = FIRST_RETRY_DELAY_MS;
@@ -51,8 +52,10 @@ export function createWriteQueue({
       await (value === null
         ? storage.removeItem(key)
         : storage.setItem(key, value));
+      failedKeys.delete(key);
     } catch {
-      if (!waitingWrites.has(key)) failedWrites.set(key, getValue);
+      failedKeys.add(key);
+      if (!waitingWrites.has(key)) retryWrites.set(key, getValue);
       setHasError(true);
     }
   }
@@ -66,7 +69,7 @@ export function createWriteQueue({
     runningTask = undefined;
     clearTimeout(retryTimer);
 
-    if (failedWrites.size > 0) {
+    if (retryWrites.size > 0) {
       retryTimer = setTimeout(() => void flushWrites(), retryDelayMs);
       retryDelayMs = Math.min(2 * retryDelayMs, MAX_RETRY_DELAY_MS);
       return false;
@@ -83,19 +86,19 @@ export function createWriteQueue({
   }
 
   function enqueueWrite(key: string, getValue: GetValue): void {
-    failedWrites.delete(key);
+    retryWrites.delete(key);
     waitingWrites.set(key, getValue);
     void startWrites();
   }
 
   function flushWrites(): Promise<boolean> {
-    for (const [key, getValue] of failedWrites) enqueueWrite(key, getValue);
+    for (const [key, getValue] of retryWrites) enqueueWrite(key, getValue);
     return startWrites();
   }
 
   return {
     enqueueWrite,
     flushWrites,
-    hasFailedWrite: (key) => failedWrites.has(key),
+    hasFailedWrite: (key) => failedKeys.has(key),
   };
 }
