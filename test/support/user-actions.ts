@@ -25,7 +25,7 @@ export async function choose(name: string): Promise<void> {
 }
 
 export async function toggle(name: string): Promise<void> {
-  const control = screen.getByRole('switch', { name });
+  const control = screen.getByLabelText(name);
   fireEvent(control, 'valueChange', !(control.props.value ?? control.props.on));
   await advanceTime();
 }

@@ -46,7 +46,7 @@ export function SwitchRow({
             </View>
           )}
           <Switch
-            aria-label={label}
+            accessibilityLabel={label}
             value={value}
             onValueChange={handleChange}
           />

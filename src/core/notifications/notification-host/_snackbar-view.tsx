@@ -6,6 +6,7 @@ import { useAnnouncement } from '@/core/accessibility/use-announcement';
 import { AppText } from '@/core/components/app-text';
 import { useCoreServices } from '@/core/context/core-context';
 import { createStyles } from '@/core/theme/create-styles';
+import { useTheme } from '@/core/theme/theme';
 
 export function SnackbarView({
   bottomOffset,
@@ -14,6 +15,7 @@ export function SnackbarView({
 }): ReactNode {
   const { notificationStore, translate: t } = useCoreServices();
   const styles = useStyles();
+  const { maxChromeFontScale } = useTheme();
   const snackbar = useStore(notificationStore, (state) => state.snackbar);
   const text = snackbar && t(snackbar.message);
   useAnnouncement(text);
@@ -35,6 +37,7 @@ export function SnackbarView({
           label: t(action.labelKey),
           accessibilityLabel: t(action.labelKey),
           labelStyle: styles.actionLabel,
+          maxFontSizeMultiplier: maxChromeFontScale,
           contentStyle: styles.action,
           onPress: action.onPress,
         }
@@ -42,7 +45,12 @@ export function SnackbarView({
       wrapperStyle={[styles.wrapper, { bottom: bottomOffset }]}
       style={styles.snackbar}
     >
-      <AppText color="onInverseSurface">{text}</AppText>
+      <AppText
+        color="onInverseSurface"
+        maxFontSizeMultiplier={maxChromeFontScale}
+      >
+        {text}
+      </AppText>
     </Snackbar>
   );
 }

@@ -10,6 +10,7 @@ import { useTranslate } from '@/core/i18n/use-translate';
 import { goBack } from '@/core/navigation/go-back';
 import { NotificationHost } from '@/core/notifications/notification-host';
 import { createStyles } from '@/core/theme/create-styles';
+import { useLocationState } from '@/features/location/presentation/location-context';
 import { useIsPremium } from '@/features/subscription/presentation/subscription-context';
 
 import { LabelInput } from '../../components/label-input';
@@ -31,6 +32,7 @@ export function EditorForm({
   const t = useTranslate();
   const styles = useStyles();
   const isPremium = useIsPremium();
+  const isLocating = useLocationState((state) => state.isLocating);
   const insets = useSafeAreaInsets();
   const form = useCircleForm(subject);
   const { draft, validation, isDirty, updateDraft } = form;
@@ -51,7 +53,9 @@ export function EditorForm({
             <EditorHeader
               title={title}
               onCancel={goBack}
-              onSave={circle && (() => saveCircle(circle))}
+              onSave={
+                circle && !isLocating ? () => saveCircle(circle) : undefined
+              }
             />
           }
           cameraTarget={cameraTarget}

@@ -9,7 +9,7 @@ import { createStyles } from '@/core/theme/create-styles';
 interface EditorHeaderProps {
   readonly title: string;
   readonly onCancel: () => void;
-  /** Unset while the draft is invalid. */
+  /** Unset while the draft is invalid, or waits for a position. */
   readonly onSave?: () => void;
 }
 
