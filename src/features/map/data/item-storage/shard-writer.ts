@@ -14,6 +14,9 @@ import type { MapItem } from '../../domain/models/map-item';
 import { encodeShard, type Shard, type ShardTable } from './shard-table';
 import { JOURNAL_KEY_PREFIX, QUARANTINE_KEY_PREFIX } from './storage-keys';
 
+/** Every imported record repeats the id. A UUID ends in 48 random bits. */
+const IMPORT_ID_LENGTH = 12;
+
 interface ShardWriterOptions {
   readonly storage: KeyValueStorage;
   readonly queue: WriteQueue;
@@ -55,7 +58,7 @@ export class ShardWriter implements ItemWriter {
     options: TaskOptions
   ): Promise<Result<readonly MapItem[] | 'cancelled', Message>> {
     const { table, generateId } = this.options;
-    const importId = generateId();
+    const importId = generateId().slice(-IMPORT_ID_LENGTH);
     const journalKey = JOURNAL_KEY_PREFIX + importId;
     const newItems: MapItem[] = [];
     const shards = new Set<Shard>();

@@ -2,20 +2,19 @@ import type { Bounds } from '@/core/geo/bounds';
 import { type LatLng, normalizeLongitude } from '@/core/geo/lat-lng';
 import { type Point, projectPosition } from '@/core/geo/mercator';
 
-import type { MapItem } from '../models/map-item';
 import type { Cluster } from '../models/visible-items';
 import type { ClusterGrid } from './cluster-grid';
-import type { Entry } from './entry';
+import type { ItemTable } from './item-table';
 import type { Quadtree } from './quadtree';
-import { type Filter, listEntries, searchTrees } from './search';
-import { mergeSummaries, summarizeEntries, type Summary } from './summary';
+import { type Filter, listRows, searchTrees } from './search';
+import { mergeSummaries, summarizeRows, type Summary } from './summary';
 
 /** A 44 dp bubble and a gap. It must not exceed the size of a cell. */
 export const MIN_CLUSTER_SPACING_DP = 56;
 
 interface CellContent {
-  readonly tiles: Quadtree<MapItem>[];
-  readonly entries: Entry[];
+  readonly tiles: Quadtree[];
+  readonly rows: number[];
 }
 
 interface Cell {
@@ -26,23 +25,24 @@ interface Cell {
   readonly point: Point;
 }
 
-interface ClusteredEntries {
+interface ClusteredItems {
   readonly clusters: Cluster[];
-  /** The entries with nothing near them. */
-  readonly singles: Entry[];
+  /** The items with nothing near them. */
+  readonly singleRows: number[];
 }
 
 /**
- * Groups the entries that match `filter` by cell. A cell too close to a fuller
+ * Groups the items that match `filter` by cell. A cell too close to a fuller
  * one joins it without moving it, so no two results are closer than
  * {@link MIN_CLUSTER_SPACING_DP}, and none depends on the camera's position.
  */
-export function clusterEntries(
-  trees: readonly Quadtree<MapItem>[],
+export function clusterItems(
+  table: ItemTable,
+  trees: readonly Quadtree[],
   filter: Filter,
   grid: ClusterGrid
-): ClusteredEntries {
-  const cells = collectCells(trees, filter, grid);
+): ClusteredItems {
+  const cells = collectCells(table, trees, filter, grid);
   const membersByRoot = new Map<Cell, Summary[]>();
   for (const cell of cells.values()) {
     const root = findRootCell(cell, cells, grid);
@@ -50,12 +50,12 @@ export function clusterEntries(
   }
 
   const clusters: Cluster[] = [];
-  const singles: Entry[] = [];
+  const singleRows: number[] = [];
   const groups = [...membersByRoot].sort(([a], [b]) => a.key - b.key);
   for (const [{ key, content, summary }, members] of groups) {
     const itemCount = members.reduce((sum, { count }) => sum + count, 0);
     if (itemCount === 1) {
-      singles.push(...listEntries(content));
+      singleRows.push(...listRows(content));
       continue;
     }
     clusters.push({
@@ -65,37 +65,38 @@ export function clusterEntries(
       bounds: getClusterBounds(summary, members),
     });
   }
-  return { clusters, singles };
+  return { clusters, singleRows };
 }
 
 function collectCells(
-  trees: readonly Quadtree<MapItem>[],
+  table: ItemTable,
+  trees: readonly Quadtree[],
   filter: Filter,
   grid: ClusterGrid
 ): Map<number, Cell> {
-  const { tiles, entries } = searchTrees(trees, {
+  const { tiles, rows } = searchTrees(trees, {
     matchTile(summary, level) {
       const match = filter.matchTile(summary, level);
       return match === 'all' && level < grid.level ? 'some' : match;
     },
-    matchEntry: filter.matchEntry,
+    matchItem: filter.matchItem,
   });
 
   const contents = new Map<number, CellContent>();
   function getContentAt(position: LatLng): CellContent {
     const key = getCellKey(projectPosition(position, grid.columnCount), grid);
-    const content = contents.get(key) ?? { tiles: [], entries: [] };
+    const content = contents.get(key) ?? { tiles: [], rows: [] };
     contents.set(key, content);
     return content;
   }
   for (const tile of tiles) getContentAt(tile.getSummary()).tiles.push(tile);
-  for (const entry of entries) getContentAt(entry).entries.push(entry);
+  for (const row of rows) getContentAt(table.getPosition(row)).rows.push(row);
 
   const cells = new Map<number, Cell>();
   for (const [key, content] of contents) {
     const summary = content.tiles
       .map((tile) => tile.getSummary())
-      .reduce(mergeSummaries, summarizeEntries(content.entries));
+      .reduce(mergeSummaries, summarizeRows(table, content.rows));
     const point = projectPosition(summary, grid.columnCount);
     cells.set(key, { key, content, summary, point });
   }

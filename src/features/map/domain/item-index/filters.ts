@@ -3,10 +3,10 @@ import type { LatLng } from '@/core/geo/lat-lng';
 import { getDistanceMeters } from '@/core/geo/sphere';
 
 import { containsLongitude } from './bounds-geometry';
-import type { Entry } from './entry';
+import type { ItemTable } from './item-table';
 import type { Filter } from './search';
 
-/** Matches the entries whose position or centre lies in `bounds`. */
+/** Matches the items whose position or centre lies in `bounds`. */
 export function createBoundsFilter(bounds: Bounds): Filter {
   const { south, west, north, east } = bounds;
   const crossesAntimeridian = west > east;
@@ -25,7 +25,7 @@ export function createBoundsFilter(bounds: Bounds): Filter {
         ? 'all'
         : 'some';
     },
-    matchEntry: ({ lat, lng }) =>
+    matchItem: (lat, lng) =>
       lat >= south && lat <= north && containsLongitude(bounds, lng),
   };
 }
@@ -45,22 +45,28 @@ export function createDistanceFilter(
       if (gapMeters - extentMeters > maxRadiusMeters) return 'none';
       return gapMeters + extentMeters < minRadiusMeters ? 'all' : 'some';
     },
-    matchEntry: (entry) =>
-      getDistanceMeters(center, entry) <= maxMeters + entry.radiusMeters,
+    matchItem: (lat, lng, radiusMeters) =>
+      getDistanceMeters(center, { lat, lng }) <= maxMeters + radiusMeters,
   };
 }
 
-/** Matches what `filter` does, except `excluded`. */
-export function excludeEntry(filter: Filter, excluded?: Entry): Filter {
-  if (!excluded) return filter;
-  const { lat, lng } = excluded;
+/** Matches what `filter` does, except `excludedRow`. */
+export function excludeRow(
+  filter: Filter,
+  table: ItemTable,
+  excludedRow?: number
+): Filter {
+  if (excludedRow === undefined) return filter;
+  const { lat, lng } = table.getPosition(excludedRow);
   return {
     matchTile(box, level) {
       const match = filter.matchTile(box, level);
-      const mayHoldEntry =
+      const mayHoldRow =
         lat >= box.south && lat <= box.north && containsLongitude(box, lng);
-      return match === 'all' && mayHoldEntry ? 'some' : match;
+      return match === 'all' && mayHoldRow ? 'some' : match;
     },
-    matchEntry: (entry) => entry !== excluded && filter.matchEntry(entry),
+    matchItem: (itemLat, itemLng, radiusMeters, row) =>
+      row !== excludedRow &&
+      filter.matchItem(itemLat, itemLng, radiusMeters, row),
   };
 }

@@ -1,12 +1,11 @@
 import type { ItemQueries } from '../item-queries';
 import type { Circle, MapItem, Marker } from '../models/map-item';
-import { CircleTrees, compareBySize } from './circle-trees';
-import type { Entry } from './entry';
-import { EntryTable } from './entry-table';
+import { CircleTrees } from './circle-trees';
 import { createBoundsFilter, createDistanceFilter } from './filters';
+import { isCircle, isMarker, ItemTable } from './item-table';
 import { selectVisibleItems } from './level-of-detail';
 import { Quadtree } from './quadtree';
-import { type Filter, findEntries, searchTrees } from './search';
+import { type Filter, findRows, searchTrees } from './search';
 
 /** Every item in memory, by id and by position. */
 export interface ItemIndex {
@@ -21,9 +20,9 @@ export interface ItemIndex {
 }
 
 export function createItemIndex(): ItemIndex {
-  const table = new EntryTable();
-  const markerTree = new Quadtree<Marker>();
-  const circleTrees = new CircleTrees();
+  const table = new ItemTable();
+  const markerTree = new Quadtree(table);
+  const circleTrees = new CircleTrees(table);
   const followingCircles = new Map<string, Circle>();
   const itemCounts = { circle: 0, marker: 0 };
   let maxZIndex = 0;
@@ -33,20 +32,14 @@ export function createItemIndex(): ItemIndex {
     following?: readonly Circle[];
   } = {};
 
-  function getTree(entry: Entry): Quadtree<MapItem> {
-    return entry.item.kind === 'marker'
-      ? markerTree
-      : circleTrees.getTree(entry);
-  }
-
-  function attachEntry(entry: Entry): void {
-    const { item } = entry;
-    getTree(entry).addEntry(entry);
+  function attachItem(item: MapItem, row: number): void {
     if (item.kind === 'marker') {
+      markerTree.addRow(row);
       itemCounts.marker += 1;
       cachedLists.marker = undefined;
       return;
     }
+    circleTrees.getTree(row).addRow(row);
     itemCounts.circle += 1;
     cachedLists.circle = undefined;
     if (item.zIndex > maxZIndex) maxZIndex = item.zIndex;
@@ -56,86 +49,80 @@ export function createItemIndex(): ItemIndex {
     }
   }
 
-  function detachEntry(entry: Entry): void {
-    const { id, kind } = entry.item;
-    getTree(entry).removeEntry(entry);
+  function detachItem(id: string, row: number): void {
+    const kind = isCircle(table.items[row]) ? 'circle' : 'marker';
+    (kind === 'circle' ? circleTrees.getTree(row) : markerTree).removeRow(row);
     itemCounts[kind] -= 1;
     cachedLists[kind] = undefined;
     if (followingCircles.delete(id)) cachedLists.following = undefined;
   }
 
-  function findCircles(filter: Filter): Circle[] {
-    const entries = findEntries(circleTrees.getTrees(), filter);
-    return getItems(entries.sort(compareBySize));
+  function addItem(item: MapItem): void {
+    attachItem(item, table.addRow(item));
+  }
+
+  function findMarkers(filter: Filter): Marker[] {
+    return table.getItems(findRows([markerTree], filter), isMarker);
   }
 
   const queries: ItemQueries = {
-    getItem: (id) => table.findEntry(id)?.item,
-    getCircles: () =>
-      (cachedLists.circle ??= table.listItems(
-        (item) => item.kind === 'circle'
-      )),
-    getMarkers: () =>
-      (cachedLists.marker ??= table.listItems(
-        (item) => item.kind === 'marker'
-      )),
+    getItem(id) {
+      const row = table.findRow(id);
+      return row === undefined ? undefined : table.items[row];
+    },
+    getCircles: () => (cachedLists.circle ??= table.items.filter(isCircle)),
+    getMarkers: () => (cachedLists.marker ??= table.items.filter(isMarker)),
     getFollowingCircles: () =>
       (cachedLists.following ??= [...followingCircles.values()]),
     getNextZIndex: () => maxZIndex + 1,
 
-    findSmallestCircleAt: (position) =>
-      circleTrees.findSmallestAt(position)?.item,
-    findCirclesAt: (position) => findCircles(createDistanceFilter(position, 0)),
+    findSmallestCircleAt: (position) => circleTrees.findSmallestAt(position),
+    findCirclesAt: (position) =>
+      circleTrees.findCirclesBySize(createDistanceFilter(position, 0)),
     findConcentricCircles: ({ lat, lng }) =>
-      findCircles(
+      circleTrees.findCirclesBySize(
         createBoundsFilter({ south: lat, west: lng, north: lat, east: lng })
       ),
-    findNearestCircle: (position) => circleTrees.findNearestTo(position)?.item,
+    findNearestCircle: (position) => circleTrees.findNearestTo(position),
     findMarkersWithin: (center, radiusMeters) =>
-      getItems(
-        findEntries([markerTree], createDistanceFilter(center, radiusMeters))
-      ),
+      findMarkers(createDistanceFilter(center, radiusMeters)),
     countMarkersWithin: (center, radiusMeters) =>
       searchTrees([markerTree], createDistanceFilter(center, radiusMeters))
         .count,
     findItemsInBounds(bounds) {
       const trees = [markerTree, ...circleTrees.getTrees()];
-      return getItems(findEntries<MapItem>(trees, createBoundsFilter(bounds)));
+      const rows = findRows(trees, createBoundsFilter(bounds));
+      return table.getItems(rows, (item) => item !== undefined);
     },
 
-    getVisibleItems(viewport, selectedId) {
-      const selected =
-        selectedId === undefined ? undefined : table.findEntry(selectedId);
-      return selectVisibleItems({
+    getVisibleItems: (viewport, selectedId) =>
+      selectVisibleItems({
+        table,
         markerTree,
         circleTrees,
         viewport,
-        selected,
-      });
-    },
+        selectedRow:
+          selectedId === undefined ? undefined : table.findRow(selectedId),
+      }),
   };
 
   return {
     queries,
-    addItem: (item) => attachEntry(table.addEntry(item)),
+    addItem,
     setItem(item) {
-      const previous = table.findEntry(item.id);
-      if (previous?.item === item) return;
-      if (previous) detachEntry(previous);
-      attachEntry(
-        previous ? table.replaceEntry(previous, item) : table.addEntry(item)
-      );
+      const row = table.findRow(item.id);
+      if (row === undefined) return addItem(item);
+      if (table.items[row] === item) return;
+      detachItem(item.id, row);
+      table.setRow(row, item);
+      attachItem(item, row);
     },
     deleteItem(id) {
-      const entry = table.findEntry(id);
-      if (!entry) return;
-      detachEntry(entry);
-      table.removeEntry(entry);
+      const row = table.findRow(id);
+      if (row === undefined) return;
+      detachItem(id, row);
+      table.removeRow(row, id);
     },
     countItems: (kind) => itemCounts[kind],
   };
-}
-
-function getItems<Item extends MapItem>(entries: Entry<Item>[]): Item[] {
-  return entries.map((entry) => entry.item);
 }

@@ -1,21 +1,15 @@
 import type { Bounds } from '@/core/geo/bounds';
 
-import type { Circle, MapItem, Marker } from '../models/map-item';
 import { getViewportBounds, type Viewport } from '../models/viewport';
 import type { VisibleItems } from '../models/visible-items';
 import type { CircleTrees } from './circle-trees';
 import { extendToPoles, getClusterGrid, snapBounds } from './cluster-grid';
-import { clusterEntries } from './clusters';
-import {
-  type Entry,
-  getOrderedItems,
-  isCircleEntry,
-  isMarkerEntry,
-} from './entry';
-import { createBoundsFilter, excludeEntry } from './filters';
+import { clusterItems } from './clusters';
+import { createBoundsFilter, excludeRow } from './filters';
+import { isCircle, isMarker, type ItemTable } from './item-table';
 import { createOverlapFilter } from './overlap-filter';
 import type { Quadtree } from './quadtree';
-import { listEntries, type Matches, searchTrees } from './search';
+import { type Filter, listRows, type Matches, searchTrees } from './search';
 
 /** The limit on markers and clusters together. */
 export const MAX_VISIBLE_MARKER_COUNT = 300;
@@ -28,34 +22,35 @@ const MARKER_MARGINS_DP = [VIEWPORT_MARGIN_DP, 48, 0];
 const HASH_MULTIPLIER = 0x9e3779b1;
 
 interface Scene {
-  readonly markerTree: Quadtree<Marker>;
+  readonly table: ItemTable;
+  readonly markerTree: Quadtree;
   readonly circleTrees: CircleTrees;
   readonly viewport: Viewport;
-  readonly selected?: Entry;
+  readonly selectedRow?: number;
 }
 
 export function selectVisibleItems(scene: Scene): VisibleItems {
-  const { markerTree, circleTrees, viewport, selected } = scene;
+  const { table, markerTree, circleTrees, viewport, selectedRow } = scene;
   const { small, large } = circleTrees.partitionTrees(viewport.camera.zoom);
   const pointTrees = [markerTree, ...small];
   const screenFilter = createBoundsFilter(getBounds(scene, 0));
   const isCrowded =
-    searchTrees<MapItem>(pointTrees, screenFilter, MAX_VISIBLE_MARKER_COUNT)
-      .count >= MAX_VISIBLE_MARKER_COUNT;
+    searchTrees(pointTrees, screenFilter, MAX_VISIBLE_MARKER_COUNT).count >=
+    MAX_VISIBLE_MARKER_COUNT;
 
-  const { clusters, singles } = isCrowded
+  const { clusters, singleRows } = isCrowded
     ? clusterPoints(scene, pointTrees)
-    : { clusters: [], singles: findMarkers(scene) };
-  const entries = selected ? [...singles, selected] : singles;
-  const singleCircles = entries.filter(isCircleEntry);
-  const { drawnEntries, omittedCount } = findCircles(
+    : { clusters: [], singleRows: findMarkers(scene) };
+  if (selectedRow !== undefined) singleRows.push(selectedRow);
+  const { drawnRows, omittedCount } = findCircles(
     scene,
     isCrowded ? large : [...small, ...large],
-    MAX_VISIBLE_CIRCLE_COUNT - singleCircles.length
+    MAX_VISIBLE_CIRCLE_COUNT - table.getItems(singleRows, isCircle).length
   );
+  const sortRows = (rows: number[]) => new Int32Array(rows).sort();
   return {
-    circles: getOrderedItems(drawnEntries.concat(singleCircles)),
-    markers: getOrderedItems(entries.filter(isMarkerEntry)),
+    circles: table.getItems(sortRows(drawnRows.concat(singleRows)), isCircle),
+    markers: table.getItems(sortRows(singleRows), isMarker),
     clusters,
     omittedCircleCount: omittedCount,
   };
@@ -65,26 +60,33 @@ function getBounds({ viewport }: Scene, marginDp: number): Bounds {
   return extendToPoles(getViewportBounds(viewport, marginDp));
 }
 
+function excludeSelected(
+  { table, selectedRow }: Scene,
+  filter: Filter
+): Filter {
+  return excludeRow(filter, table, selectedRow);
+}
+
 function clusterPoints(
   scene: Scene,
-  trees: readonly Quadtree<MapItem>[]
-): ReturnType<typeof clusterEntries> {
+  trees: readonly Quadtree[]
+): ReturnType<typeof clusterItems> {
   const maxCellCount = MAX_VISIBLE_MARKER_COUNT - 1;
   const grid = getClusterGrid(scene.viewport, VIEWPORT_MARGIN_DP, maxCellCount);
   const bounds = snapBounds(getBounds(scene, VIEWPORT_MARGIN_DP), grid);
-  const filter = excludeEntry(createBoundsFilter(bounds), scene.selected);
-  return clusterEntries(trees, filter, grid);
+  const filter = excludeSelected(scene, createBoundsFilter(bounds));
+  return clusterItems(scene.table, trees, filter, grid);
 }
 
 /** Fewer than the limit are on screen, so the last margin always fits. */
-function findMarkers(scene: Scene): Entry[] {
+function findMarkers(scene: Scene): number[] {
   for (const marginDp of MARKER_MARGINS_DP) {
     const filter = createBoundsFilter(getBounds(scene, marginDp));
     const matches = searchTrees(
       [scene.markerTree],
-      excludeEntry(filter, scene.selected)
+      excludeSelected(scene, filter)
     );
-    if (matches.count < MAX_VISIBLE_MARKER_COUNT) return listEntries(matches);
+    if (matches.count < MAX_VISIBLE_MARKER_COUNT) return listRows(matches);
   }
   return [];
 }
@@ -92,15 +94,15 @@ function findMarkers(scene: Scene): Entry[] {
 /** Keeps the largest circles when more than `maxCount` are on screen. */
 function findCircles(
   scene: Scene,
-  trees: readonly Quadtree<Circle>[],
+  trees: readonly Quadtree[],
   maxCount: number
-): { drawnEntries: Entry<Circle>[]; omittedCount: number } {
-  function searchBySize(marginDp: number): Matches<Circle>[] {
+): { drawnRows: number[]; omittedCount: number } {
+  function searchBySize(marginDp: number): Matches[] {
     const bounds = getBounds(scene, marginDp);
     return trees.map((tree) => {
       const { maxRadiusMeters } = tree.getSummary();
       const filter = createOverlapFilter(bounds, maxRadiusMeters);
-      return searchTrees([tree], excludeEntry(filter, scene.selected));
+      return searchTrees([tree], excludeSelected(scene, filter));
     });
   }
 
@@ -109,37 +111,27 @@ function findCircles(
   if (screenCount < maxCount) {
     const marginMatches = searchBySize(VIEWPORT_MARGIN_DP);
     if (countMatches(marginMatches) <= maxCount) {
-      return {
-        drawnEntries: marginMatches.flatMap(listEntries),
-        omittedCount: 0,
-      };
+      return { drawnRows: marginMatches.flatMap(listRows), omittedCount: 0 };
     }
   }
 
-  const drawnEntries: Entry<Circle>[] = [];
+  const drawnRows: number[] = [];
   for (const matches of matchesBySize.reverse()) {
-    drawnEntries.push(
-      ...sampleEntries(matches, maxCount - drawnEntries.length)
-    );
+    drawnRows.push(...sampleRows(matches, maxCount - drawnRows.length));
   }
-  return { drawnEntries, omittedCount: screenCount - drawnEntries.length };
+  return { drawnRows, omittedCount: screenCount - drawnRows.length };
 }
 
-function countMatches(results: readonly Matches<Circle>[]): number {
+function countMatches(results: readonly Matches[]): number {
   return results.reduce((sum, { count }) => sum + count, 0);
 }
 
 /** Picks by a fixed hash: spread over the view, and much the same after a pan. */
-function sampleEntries(
-  matches: Matches<Circle>,
-  maxCount: number
-): Entry<Circle>[] {
+function sampleRows(matches: Matches, maxCount: number): number[] {
   if (maxCount === 0) return [];
-  const entries = listEntries(matches);
-  if (entries.length <= maxCount) return entries;
-  const hashes = entries.map(({ sequence }) =>
-    Math.imul(sequence, HASH_MULTIPLIER)
-  );
+  const rows = listRows(matches);
+  if (rows.length <= maxCount) return rows;
+  const hashes = rows.map((row) => Math.imul(row, HASH_MULTIPLIER));
   const hashLimit = new Int32Array(hashes).sort()[maxCount] ?? 0;
-  return entries.filter((_, index) => (hashes[index] ?? 0) < hashLimit);
+  return rows.filter((_, index) => (hashes[index] ?? 0) < hashLimit);
 }

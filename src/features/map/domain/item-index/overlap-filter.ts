@@ -48,18 +48,17 @@ export function createOverlapFilter(
         : 'some';
     },
 
-    matchEntry(entry) {
-      const { lat, radiusMeters } = entry;
+    matchItem(lat, lng, radiusMeters) {
       const radius = radiusMeters / METERS_PER_DEGREE;
       const y = lat < south ? south - lat : lat > north ? lat - north : 0;
       if (y > radius) return false;
-      const x = getLngGap(entry.lng);
+      const x = getLngGap(lng);
       if (x <= 0) return true;
       const squaredScaleLimit = (radius * radius - y * y) / (x * x);
       if (squaredScaleLimit < minScale) return false;
       return (
         squaredScaleLimit > maxScale ||
-        getDistanceToBounds(entry, bounds) <= radiusMeters
+        getDistanceToBounds({ lat, lng }, bounds) <= radiusMeters
       );
     },
   };

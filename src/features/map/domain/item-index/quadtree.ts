@@ -1,129 +1,137 @@
-import type { LatLng } from '@/core/geo/lat-lng';
 import { unprojectPoint } from '@/core/geo/mercator';
 
-import type { MapItem } from '../models/map-item';
-import type { Entry } from './entry';
-import { mergeSummaries, summarizeEntries, type Summary } from './summary';
+import type { ItemTable } from './item-table';
+import { mergeSummaries, summarizeRows, type Summary } from './summary';
 
 const LEAF_CAPACITY = 32;
 /** Tiles at this level are 0.6 m wide, smaller than any cluster cell. */
 const MAX_LEVEL = 26;
 
-type Children<Item extends MapItem> = readonly [
-  northWest: Quadtree<Item>,
-  northEast: Quadtree<Item>,
-  southWest: Quadtree<Item>,
-  southEast: Quadtree<Item>,
-];
+interface Branch {
+  readonly children: readonly Quadtree[];
+  readonly getChild: (lat?: number, lng?: number) => Quadtree;
+}
 
 /**
- * A Web Mercator tile and the entries in it. The top and bottom rows of tiles
- * reach to the poles.
+ * A Web Mercator tile and the table rows in it. The top and bottom tiles reach
+ * to the poles.
  *
  * All upkeep is deferred: a leaf is split when a search first descends into
- * it, and drops its removed entries when its summary is next read. So adding
- * 100,000 items costs little more than filling an array.
+ * it, and drops its removed rows when it is next read. So adding 100,000 items
+ * costs little more than filling an array.
  */
-export class Quadtree<Item extends MapItem> {
-  private entries: Entry<Item>[] = [];
-  private branch?: { center: LatLng; children: Children<Item> };
+export class Quadtree {
+  private rows: number[] = [];
+  private removedRows?: Set<number>;
+  private branch?: Branch;
   private summary?: Summary;
-  private hasRemovedEntries = false;
 
   constructor(
+    readonly table: ItemTable,
     readonly level = 0,
-    private readonly column = 0,
-    private readonly row = 0
+    private readonly x = 0,
+    private readonly y = 0
   ) {}
 
-  addEntry(entry: Entry<Item>): void {
-    this.invalidatePath(entry).entries.push(entry);
+  addRow(row: number): void {
+    const leaf = this.invalidatePath(row);
+    if (!leaf.removedRows?.delete(row)) leaf.rows.push(row);
   }
 
-  removeEntry(entry: Entry<Item>): void {
-    entry.isRemoved = true;
-    this.invalidatePath(entry).hasRemovedEntries = true;
+  /** Call it before the row's position changes in the table. */
+  removeRow(row: number): void {
+    const leaf = this.invalidatePath(row);
+    (leaf.removedRows ??= new Set()).add(row);
   }
 
   getSummary(): Summary {
     if (this.summary) return this.summary;
-    if (this.branch) {
-      this.summary = this.branch.children
-        .map((child) => child.getSummary())
-        .reduce(mergeSummaries);
-      if (this.summary.count <= LEAF_CAPACITY) {
-        this.entries = this.collectEntries([]);
-        this.branch = undefined;
-      }
-    } else {
-      this.summary = summarizeEntries(this.getLeafEntries());
+    if (!this.branch) {
+      return (this.summary = summarizeRows(this.table, this.getLeafRows()));
+    }
+    this.summary = this.branch.children
+      .map((child) => child.getSummary())
+      .reduce(mergeSummaries);
+    if (this.summary.count <= LEAF_CAPACITY) {
+      this.rows = this.collectRows([]);
+      this.branch = undefined;
     }
     return this.summary;
   }
 
-  getLeafEntries(): readonly Entry<Item>[] {
-    if (this.hasRemovedEntries) {
-      this.entries = this.entries.filter((entry) => !entry.isRemoved);
-      this.hasRemovedEntries = false;
+  getLeafRows(): readonly number[] {
+    const { removedRows } = this;
+    if (removedRows) {
+      this.rows = this.rows.filter((row) => !removedRows.has(row));
+      this.removedRows = undefined;
     }
-    return this.entries;
+    return this.rows;
   }
 
   /** Returns the four subtiles, or `undefined` if this tile stays a leaf. */
-  getChildren(): Children<Item> | undefined {
+  getChildren(): readonly Quadtree[] | undefined {
     const summary = this.getSummary();
     if (summary.count <= LEAF_CAPACITY || this.level === MAX_LEVEL) {
       return undefined;
     }
-    return this.branch?.children ?? this.splitLeaf(summary);
+    return (this.branch ??= this.splitLeaf(summary)).children;
   }
 
-  /** Appends every entry in this tile to `output`, and returns `output`. */
-  collectEntries(output: Entry<Item>[]): Entry<Item>[] {
-    if (this.getSummary().count === 0) return output;
-    this.entries.forEach((entry) => output.push(entry));
-    this.branch?.children.forEach((child) => child.collectEntries(output));
+  /** Appends every row in this tile to `output`, and returns `output`. */
+  collectRows(output: number[]): number[] {
+    this.getLeafRows().forEach((row) => output.push(row));
+    this.branch?.children.forEach((child) => child.collectRows(output));
     return output;
   }
 
-  /** Clears each summary above `position`, and returns the leaf there. */
-  private invalidatePath(position: LatLng): Quadtree<Item> {
+  /** Clears each summary above `row`, and returns its leaf. */
+  private invalidatePath(row: number): Quadtree {
     this.summary = undefined;
     if (!this.branch) return this;
-    const { center, children } = this.branch;
-    return children[getQuadrant(position, center)].invalidatePath(position);
+    const { lats, lngs } = this.table;
+    return this.branch.getChild(lats[row], lngs[row]).invalidatePath(row);
   }
 
-  private splitLeaf(summary: Summary): Children<Item> {
-    const level = this.level + 1;
-    const column = 2 * this.column;
-    const row = 2 * this.row;
-    const center = unprojectPoint({ x: column + 1, y: row + 1 }, 2 ** level);
-    const children: Children<Item> = [
-      new Quadtree(level, column, row),
-      new Quadtree(level, column + 1, row),
-      new Quadtree(level, column, row + 1),
-      new Quadtree(level, column + 1, row + 1),
-    ];
-
-    const { south, west, north, east } = summary;
-    const quadrant = getQuadrant({ lat: north, lng: west }, center);
-    if (quadrant === getQuadrant({ lat: south, lng: east }, center)) {
-      children[quadrant].entries = this.entries;
-      children[quadrant].summary = summary;
+  private splitLeaf(summary: Summary): Branch {
+    const { table, rows } = this;
+    const branch = createBranch(table, this.level + 1, 2 * this.x, 2 * this.y);
+    const { getChild } = branch;
+    const cornerChild = getChild(summary.north, summary.west);
+    if (cornerChild === getChild(summary.south, summary.east)) {
+      cornerChild.rows = rows;
+      cornerChild.summary = summary;
     } else {
-      this.entries.forEach((entry) => {
-        children[getQuadrant(entry, center)].entries.push(entry);
-      });
+      const { lats, lngs } = table;
+      for (let index = 0; index < rows.length; index += 1) {
+        const row = rows[index] ?? 0;
+        getChild(lats[row], lngs[row]).rows.push(row);
+      }
     }
-    this.entries = [];
-    this.branch = { center, children };
-    return children;
+    this.rows = [];
+    return branch;
   }
 }
 
-function getQuadrant(position: LatLng, center: LatLng): 0 | 1 | 2 | 3 {
-  const isWest = position.lng < center.lng;
-  if (position.lat > center.lat) return isWest ? 0 : 1;
-  return isWest ? 2 : 3;
+/** `level`, `x` and `y` are those of the north-west child. */
+function createBranch(
+  table: ItemTable,
+  level: number,
+  x: number,
+  y: number
+): Branch {
+  const northWest = new Quadtree(table, level, x, y);
+  const northEast = new Quadtree(table, level, x + 1, y);
+  const southWest = new Quadtree(table, level, x, y + 1);
+  const southEast = new Quadtree(table, level, x + 1, y + 1);
+  const { lat: centerLat, lng: centerLng } = unprojectPoint(
+    { x: x + 1, y: y + 1 },
+    2 ** level
+  );
+  return {
+    children: [northWest, northEast, southWest, southEast],
+    getChild(lat = NaN, lng = NaN) {
+      if (lat > centerLat) return lng < centerLng ? northWest : northEast;
+      return lng < centerLng ? southWest : southEast;
+    },
+  };
 }

@@ -1,18 +1,21 @@
-import type { MapItem } from '../models/map-item';
-import type { Entry } from './entry';
 import type { Quadtree } from './quadtree';
 import type { Summary } from './summary';
 
 export interface Filter {
-  /** Says how many of a tile's entries match. `some` is always correct. */
+  /** Says how many of a tile's items match. `some` is always correct. */
   matchTile(summary: Summary, level: number): 'none' | 'some' | 'all';
-  matchEntry(entry: Entry): boolean;
+  matchItem(
+    lat: number,
+    lng: number,
+    radiusMeters: number,
+    row: number
+  ): boolean;
 }
 
 /** The result of a search. Tiles that match whole are not expanded. */
-export interface Matches<Item extends MapItem> {
-  readonly tiles: readonly Quadtree<Item>[];
-  readonly entries: readonly Entry<Item>[];
+export interface Matches {
+  readonly tiles: readonly Quadtree[];
+  readonly rows: readonly number[];
   readonly count: number;
 }
 
@@ -20,54 +23,53 @@ export interface Matches<Item extends MapItem> {
  * Searches breadth first, so a filter sees larger tiles before smaller. Stops
  * with a partial result once it has `stopCount` matches.
  */
-export function searchTrees<Item extends MapItem>(
-  trees: readonly Quadtree<Item>[],
-  filter: Filter,
+export function searchTrees(
+  trees: readonly Quadtree[],
+  { matchTile, matchItem }: Filter,
   stopCount = Infinity
-): Matches<Item> {
-  const tiles: Quadtree<Item>[] = [];
-  const entries: Entry<Item>[] = [];
-  let count = 0;
+): Matches {
+  const tiles: Quadtree[] = [];
+  const rows: number[] = [];
+  let tileItemCount = 0;
   const queue = [...trees];
 
-  function visitEntry(entry: Entry<Item>): void {
-    if (!filter.matchEntry(entry)) return;
-    entries.push(entry);
-    count += 1;
-  }
-
-  for (const tile of queue) {
-    if (count >= stopCount) break;
+  for (let index = 0, tile; (tile = queue[index]); index += 1) {
+    if (tileItemCount + rows.length >= stopCount) break;
     const summary = tile.getSummary();
-    if (summary.count === 0) continue;
-    const match = filter.matchTile(summary, tile.level);
+    const match = summary.count > 0 ? matchTile(summary, tile.level) : 'none';
     if (match === 'all') {
       tiles.push(tile);
-      count += summary.count;
+      tileItemCount += summary.count;
     } else if (match === 'some') {
       const children = tile.getChildren();
-      if (children) {
-        queue.push(...children);
-      } else {
-        tile.getLeafEntries().forEach(visitEntry);
-      }
+      if (children) queue.push(...children);
+      else searchLeaf(tile, matchItem, rows);
     }
   }
-  return { tiles, entries, count };
+  return { tiles, rows, count: tileItemCount + rows.length };
 }
 
-export function listEntries<Item extends MapItem>({
-  tiles,
-  entries,
-}: Pick<Matches<Item>, 'tiles' | 'entries'>): Entry<Item>[] {
-  const output = [...entries];
-  for (const tile of tiles) tile.collectEntries(output);
+function searchLeaf(
+  leaf: Quadtree,
+  matchItem: Filter['matchItem'],
+  output: number[]
+): void {
+  const { lats, lngs, radiiMeters } = leaf.table;
+  const rows = leaf.getLeafRows();
+  for (let index = 0; index < rows.length; index += 1) {
+    const row = rows[index] ?? 0;
+    if (matchItem(lats[row] ?? 0, lngs[row] ?? 0, radiiMeters[row] ?? 0, row)) {
+      output.push(row);
+    }
+  }
+}
+
+export function listRows({ tiles, rows }: Omit<Matches, 'count'>): number[] {
+  const output = [...rows];
+  for (const tile of tiles) tile.collectRows(output);
   return output;
 }
 
-export function findEntries<Item extends MapItem>(
-  trees: readonly Quadtree<Item>[],
-  filter: Filter
-): Entry<Item>[] {
-  return listEntries(searchTrees(trees, filter));
+export function findRows(trees: readonly Quadtree[], filter: Filter): number[] {
+  return listRows(searchTrees(trees, filter));
 }

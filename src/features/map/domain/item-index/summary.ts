@@ -3,24 +3,27 @@ import type { LatLng } from '@/core/geo/lat-lng';
 import { RADIANS_PER_DEGREE } from '@/core/geo/sphere';
 
 import { METERS_PER_DEGREE } from './bounds-geometry';
-import type { Entry } from './entry';
+import type { ItemTable } from './item-table';
 
 /** Covers the rounding error of the distances that an extent is added to. */
 const EXTENT_TOLERANCE_METERS = 0.001;
 
 /**
- * The aggregate of some entries: their mean position, and their box, which
+ * The aggregate of some items: their mean position, and their box, which
  * never crosses the antimeridian.
  */
 export interface Summary extends LatLng, Bounds {
   readonly count: number;
   readonly minRadiusMeters: number;
   readonly maxRadiusMeters: number;
-  /** No entry is further than this from the mean position. */
+  /** No item is further than this from the mean position. */
   readonly extentMeters: number;
 }
 
-export function summarizeEntries(entries: readonly Entry[]): Summary {
+export function summarizeRows(
+  { lats, lngs, radiiMeters }: ItemTable,
+  rows: readonly number[]
+): Summary {
   let latSum = 0;
   let lngSum = 0;
   let south = Infinity;
@@ -30,8 +33,11 @@ export function summarizeEntries(entries: readonly Entry[]): Summary {
   let minRadiusMeters = Infinity;
   let maxRadiusMeters = 0;
   // Without a JIT, this form is much faster than an iterator and Math.min.
-  for (let index = 0, entry; (entry = entries[index]); index += 1) {
-    const { lat, lng, radiusMeters } = entry;
+  for (let index = 0; index < rows.length; index += 1) {
+    const row = rows[index] ?? 0;
+    const lat = lats[row] ?? 0;
+    const lng = lngs[row] ?? 0;
+    const radiusMeters = radiiMeters[row] ?? 0;
     latSum += lat;
     lngSum += lng;
     if (lat < south) south = lat;
@@ -42,7 +48,7 @@ export function summarizeEntries(entries: readonly Entry[]): Summary {
     if (radiusMeters > maxRadiusMeters) maxRadiusMeters = radiusMeters;
   }
   return createSummary(
-    { count: entries.length, latSum, lngSum, minRadiusMeters, maxRadiusMeters },
+    { count: rows.length, latSum, lngSum, minRadiusMeters, maxRadiusMeters },
     { south, west, north, east }
   );
 }
