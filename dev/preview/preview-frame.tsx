@@ -58,7 +58,7 @@ const useStyles = createStyles(
       flexDirection: 'row',
       alignItems: 'center',
       justifyContent: 'center',
-      gap: spacing.xxl,
+
       padding: spacing.lg,
       backgroundColor: colors.background,
     },
@@ -69,7 +69,12 @@ const useStyles = createStyles(
       borderRadius: radii.sheet,
       boxShadow: shadows.floating,
     },
-    controls: { gap: spacing.sm },
+    controls: {
+      position: 'absolute',
+      left: '50%',
+      marginLeft: PHONE_SIZE.width / 2 + spacing.xxl,
+      gap: spacing.sm,
+    },
     title: { ...typography.header, color: colors.text },
   })
 );

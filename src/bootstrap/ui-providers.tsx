@@ -3,6 +3,7 @@ import { type ReactNode, useMemo } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { ThemeProvider } from 'react-native-paper';
 
+import { AppSizeProvider } from '@/core/theme/app-size';
 import { createPaperTheme } from '@/core/theme/paper-theme';
 import { useTheme } from '@/core/theme/theme';
 
@@ -19,7 +20,9 @@ export function UiProviders({
       style={{ flex: 1, backgroundColor: theme.colors.background }}
     >
       <StatusBar style="auto" />
-      <ThemeProvider theme={paperTheme}>{children}</ThemeProvider>
+      <ThemeProvider theme={paperTheme}>
+        <AppSizeProvider>{children}</AppSizeProvider>
+      </ThemeProvider>
     </GestureHandlerRootView>
   );
 }

@@ -54,7 +54,7 @@ export function defineScreenState(
   );
 }
 
-/** Stricter than a phone, where `maxFontSizeMultiplier` caps fixed chrome. */
+/** A browser ignores `maxFontSizeMultiplier`; only the banner's cap is applied. */
 function doubleTextSize(): void {
   const elements = [
     ...document.querySelectorAll<HTMLElement>(
@@ -66,7 +66,8 @@ function doubleTextSize(): void {
     return { element, fontSize, lineHeight };
   });
   for (const { element, fontSize, lineHeight } of sizes) {
-    element.style.fontSize = `${2 * parseFloat(fontSize)}px`;
-    element.style.lineHeight = `${2 * parseFloat(lineHeight)}px`;
+    const scale = element.closest('[aria-label="Advertisement"]') ? 1.4 : 2;
+    element.style.fontSize = `${scale * parseFloat(fontSize)}px`;
+    element.style.lineHeight = `${scale * parseFloat(lineHeight)}px`;
   }
 }

@@ -7,6 +7,8 @@ import { createStyles } from '@/core/theme/create-styles';
 import type { ColorName } from '@/core/theme/palette';
 import { useTheme } from '@/core/theme/theme';
 
+import { Spinner } from './spinner';
+
 export const BUTTON_COLORS = {
   primary: { background: 'primary', text: 'onPrimary' },
   tonal: { background: 'primaryTint', text: 'primary' },
@@ -45,18 +47,20 @@ export function Button({
   const styles = useStyles();
   const colorNames = tone === 'plain' ? undefined : BUTTON_COLORS[tone];
 
+  // Paper's own `loading` spinner has no accessible name.
+  function renderIcon({ color }: { color: string }): ReactNode {
+    if (isBusy) return <Spinner color={color} />;
+    return Glyph && <Glyph color={color} size={sizes.icon} aria-hidden />;
+  }
+
   return (
     <PaperButton
       mode={colorNames ? 'contained' : 'text'}
       accessibilityLabel={label}
       buttonColor={colorNames && colors[colorNames.background]}
       textColor={colors[colorNames?.text ?? 'primary']}
-      icon={
-        Glyph &&
-        (({ color }) => <Glyph color={color} size={sizes.icon} aria-hidden />)
-      }
+      icon={isBusy || Glyph ? renderIcon : undefined}
       disabled={isDisabled}
-      loading={isBusy}
       onPress={() => !isBusy && onPress()}
       style={[{ borderRadius: isCompact ? radii.full : radii.card }, style]}
       contentStyle={{ minHeight: isCompact ? sizes.touchTarget : sizes.button }}

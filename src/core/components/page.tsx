@@ -1,11 +1,12 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useTranslate } from '@/core/i18n/use-translate';
 import { goBack } from '@/core/navigation/go-back';
 import { NotificationHost } from '@/core/notifications/notification-host';
+import { useAppSize } from '@/core/theme/app-size';
 import { createStyles } from '@/core/theme/create-styles';
 import { useTheme } from '@/core/theme/theme';
 
@@ -38,6 +39,8 @@ export function Page({
   const styles = useStyles();
   const { spacing, maxChromeFontScale } = useTheme();
   const insets = useSafeAreaInsets();
+  const appHeight = useAppSize().height;
+  const [pageHeight, setPageHeight] = useState(appHeight);
   const bottomPadding = { paddingBottom: insets.bottom + spacing.lg };
   const heading = (
     <AppText
@@ -51,7 +54,13 @@ export function Page({
   );
 
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.page}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      // An iOS modal sheet starts below the top of the window.
+      keyboardVerticalOffset={Math.max(0, appHeight - pageHeight)}
+      onLayout={(event) => setPageHeight(event.nativeEvent.layout.height)}
+      style={styles.page}
+    >
       <View style={[styles.column, { paddingTop: insets.top }]}>
         <View style={styles.header}>
           {leadingAction ?? (

@@ -4,12 +4,18 @@ import { ActivityIndicator } from 'react-native';
 import { useTranslate } from '@/core/i18n/use-translate';
 import { useTheme } from '@/core/theme/theme';
 
-export function Spinner({ label }: { readonly label?: string }): ReactNode {
+interface SpinnerProps {
+  readonly label?: string;
+  readonly color?: string;
+}
+
+export function Spinner({ label, color }: SpinnerProps): ReactNode {
   const t = useTranslate();
+  const { colors } = useTheme();
   return (
     <ActivityIndicator
       aria-label={label ?? t('common.loading')}
-      color={useTheme().colors.primary}
+      color={color ?? colors.primary}
     />
   );
 }

@@ -1,7 +1,6 @@
-import { useWindowDimensions } from 'react-native';
-
+import { useAppSize } from './app-size';
 import { useTheme } from './theme';
 
 export function useIsTablet(): boolean {
-  return useWindowDimensions().width >= useTheme().sizes.tabletBreakpoint;
+  return useAppSize().width >= useTheme().sizes.tabletBreakpoint;
 }

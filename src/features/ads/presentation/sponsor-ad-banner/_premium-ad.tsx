@@ -5,6 +5,7 @@ import { AppText } from '@/core/components/app-text';
 import { BrandMark } from '@/core/components/brand-mark';
 import { Touchable } from '@/core/components/touchable';
 import { useTranslate } from '@/core/i18n/use-translate';
+import { useAppSize } from '@/core/theme/app-size';
 import { createStyles } from '@/core/theme/create-styles';
 import { useTheme } from '@/core/theme/theme';
 import { openPaywall } from '@/features/subscription/presentation/open-paywall';
@@ -18,7 +19,8 @@ export function PremiumAd(): ReactNode {
   const t = useTranslate();
   const styles = useStyles();
   const { sizes, maxChromeFontScale } = useTheme();
-  const { width, fontScale } = useWindowDimensions();
+  const { width } = useAppSize();
+  const { fontScale } = useWindowDimensions();
   const hasRoom =
     width >= FULL_LAYOUT_WIDTH * Math.min(fontScale, maxChromeFontScale);
   const textProps = {

@@ -2,9 +2,10 @@ import BottomSheet, {
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
 import { type ReactNode, useMemo, useRef, useState } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useAppSize } from '@/core/theme/app-size';
 import { useTheme } from '@/core/theme/theme';
 
 import { SheetHandle } from './_sheet-handle';
@@ -21,8 +22,8 @@ export function BottomPanel<Row>(props: PanelProps<Row>): ReactNode {
   const { spacing } = useTheme();
   const insets = useSafeAreaInsets();
   const sheetRef = useRef<BottomSheet>(null);
-  const windowHeight = useWindowDimensions().height;
-  const [containerHeight, setContainerHeight] = useState(windowHeight);
+  const appHeight = useAppSize().height;
+  const [containerHeight, setContainerHeight] = useState(appHeight);
   const [headerHeight, setHeaderHeight] = useState(0);
   const [summaryHeight, setSummaryHeight] = useState(0);
   const [isExpanded, setIsExpanded] = useState(false);

@@ -1,5 +1,5 @@
 import { type ReactNode, useEffect, useState } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, {
   useAnimatedStyle,
@@ -8,6 +8,7 @@ import Animated, {
 } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useAppSize } from '@/core/theme/app-size';
 import { useTheme } from '@/core/theme/theme';
 
 import { SheetHandle } from './_sheet-handle';
@@ -29,12 +30,12 @@ export function FormPanel<Row>(props: PanelProps<Row>): ReactNode {
   const sheetStyles = useSheetStyles();
   const { spacing, springs } = useTheme();
   const insets = useSafeAreaInsets();
-  const windowHeight = useWindowDimensions().height;
-  const [parentHeight, setParentHeight] = useState(windowHeight);
+  const appHeight = useAppSize().height;
+  const [parentHeight, setParentHeight] = useState(appHeight);
   const [panelHeight, setPanelHeight] = useState(0);
-  const offsetY = useSharedValue(windowHeight);
+  const offsetY = useSharedValue(appHeight);
 
-  const keyboardHeight = Math.max(0, windowHeight - parentHeight);
+  const keyboardHeight = Math.max(0, appHeight - parentHeight);
   const maxHeight = Math.max(
     parentHeight - insets.top - VISIBLE_MAP_HEIGHT,
     MIN_HEIGHT

@@ -6,13 +6,25 @@ import { createStyles } from '@/core/theme/create-styles';
 import { AdSlot } from '@/features/ads/presentation/ad-slot';
 import { useIsPremium } from '@/features/subscription/presentation/subscription-context';
 
-export function AdBar({ left }: { readonly left: number }): ReactNode {
+interface AdBarProps {
+  readonly left: number;
+  /** A covered banner stays mounted, so that editing sends no request. */
+  readonly isCovered: boolean;
+}
+
+export function AdBar({ left, isCovered }: AdBarProps): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   if (useIsPremium()) return null;
 
   return (
-    <View style={[styles.bar, { left, paddingBottom: insets.bottom }]}>
+    <View
+      style={[
+        styles.bar,
+        { left, paddingBottom: insets.bottom },
+        isCovered && styles.covered,
+      ]}
+    >
       <View style={styles.content}>
         <AdSlot />
       </View>
@@ -29,5 +41,6 @@ const useStyles = createStyles(({ colors, shadows, sizes }) => ({
     backgroundColor: colors.surface,
     boxShadow: shadows.raised,
   },
+  covered: { display: 'none' },
   content: { width: '100%', maxWidth: sizes.pageContent },
 }));

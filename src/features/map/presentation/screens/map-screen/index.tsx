@@ -1,14 +1,14 @@
 import { useIsFocused } from 'expo-router';
-import { type ReactNode, useMemo, useState } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { type ReactNode, useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { NotificationHost } from '@/core/notifications/notification-host';
+import { useAppSize } from '@/core/theme/app-size';
 import { createStyles } from '@/core/theme/create-styles';
 import { useTheme } from '@/core/theme/theme';
 import { useIsTablet } from '@/core/theme/use-is-tablet';
 
-import type { Size } from '../../../domain/models/viewport';
 import { useViewportState } from '../../map-context';
 import { AdBar } from './_ad-bar';
 import { BottomControls } from './_bottom-controls';
@@ -29,7 +29,7 @@ export function MapScreen({
   const isFocused = useIsFocused();
   const isTablet = useIsTablet();
   const sheetHeight = useViewportState((state) => state.sheetHeight);
-  const [{ width, height }, setSize] = useState<Size>(useWindowDimensions());
+  const { width, height } = useAppSize();
 
   const hasBottomSheet = sheetHeight !== undefined && !isTablet;
   const hasSidePanel = sheetHeight !== undefined && isTablet;
@@ -45,22 +45,17 @@ export function MapScreen({
   );
 
   return (
-    <View
-      style={styles.screen}
-      onLayout={(event) => setSize(event.nativeEvent.layout)}
-    >
+    <View style={styles.screen}>
       <MapLayer layout={layout} />
       <CircleHandles isInteractive={isFocused} />
       {isFocused && (
-        <>
-          <View style={[styles.overlay, layout.padding]}>
-            <Crosshair />
-            {!hasBottomSheet && <BottomControls />}
-            <TopControls />
-          </View>
-          {!hasBottomSheet && <AdBar left={left} />}
-        </>
+        <View style={[styles.overlay, layout.padding]}>
+          <Crosshair />
+          {!hasBottomSheet && <BottomControls />}
+          <TopControls />
+        </View>
       )}
+      <AdBar left={left} isCovered={hasBottomSheet || !isFocused} />
       {children}
       <View style={[styles.overlay, { left }]}>
         <NotificationHost

@@ -4,7 +4,6 @@ import {
   KeyboardAvoidingView,
   type LayoutChangeEvent,
   ScrollView,
-  useWindowDimensions,
   View,
 } from 'react-native';
 import {
@@ -19,6 +18,7 @@ import { IconButton } from '@/core/components/icon-button';
 import { useTranslate } from '@/core/i18n/use-translate';
 import { goBack } from '@/core/navigation/go-back';
 import { NotificationHost } from '@/core/notifications/notification-host';
+import { useAppSize } from '@/core/theme/app-size';
 import { createStyles } from '@/core/theme/create-styles';
 import { useTheme } from '@/core/theme/theme';
 
@@ -51,7 +51,7 @@ function Paywall(): ReactNode {
   const { spacing, maxChromeFontScale } = useTheme();
   const insets = useSafeAreaInsets();
   const frameHeight = useSafeAreaFrame().height;
-  const windowHeight = useWindowDimensions().height;
+  const appHeight = useAppSize().height;
   const scrollRef = useRef<ScrollView>(null);
   const viewHeightRef = useRef(0);
   const [isScrolled, setIsScrolled] = useState(false);
@@ -98,7 +98,7 @@ function Paywall(): ReactNode {
   return (
     <KeyboardAvoidingView
       behavior="padding"
-      keyboardVerticalOffset={Math.max(windowHeight - frameHeight, 0)}
+      keyboardVerticalOffset={Math.max(appHeight - frameHeight, 0)}
       style={styles.screen}
     >
       <View style={styles.screen}>
