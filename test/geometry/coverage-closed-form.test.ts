@@ -1,4 +1,3 @@
-import { Decimal } from 'decimal.js';
 import fc from 'fast-check';
 
 import {
@@ -10,41 +9,15 @@ import {
   getReferenceDestination,
   MAX_RADIUS_METERS,
   positionArbitrary,
-  SPHERE_RADIUS_METERS,
 } from './arbitraries';
-import { type Disc, getDiscArea, measureDiscs } from './coverage-support';
+import { getDiscArea, getLensArea, measureDiscs } from './coverage-support';
 
 const TOLERANCE = 1e-4;
 const MIN_RADIUS_METERS = 0.0003048;
-const SPHERE_AREA = 4 * Math.PI * SPHERE_RADIUS_METERS ** 2;
 const radiusArbitrary = createLogUniformArbitrary(
   MIN_RADIUS_METERS,
   MAX_RADIUS_METERS
 );
-const Precise = Decimal.clone({ precision: 60 });
-
-/** The lens of two caps by the Gauss-Bonnet theorem, in 60-digit arithmetic. */
-function getLensArea(...meters: [number, number, number]): number {
-  const [first, second, distance] = meters.map((value) => {
-    const angle = new Precise(value).div(SPHERE_RADIUS_METERS);
-    return { cos: angle.cos(), sin: angle.sin() };
-  });
-  const getCorner = (
-    opposite: typeof first,
-    left: typeof first,
-    right: typeof first
-  ) =>
-    opposite.cos
-      .minus(left.cos.times(right.cos))
-      .div(left.sin.times(right.sin))
-      .acos();
-  return Precise.acos(-1)
-    .minus(getCorner(distance, first, second))
-    .minus(getCorner(second, first, distance).times(first.cos))
-    .minus(getCorner(first, second, distance).times(second.cos))
-    .times(2 * SPHERE_RADIUS_METERS ** 2)
-    .toNumber();
-}
 
 /** Two discs of any two sizes, `getDistance` apart. */
 function assertPairProperty(
@@ -107,112 +80,4 @@ describe('coverage of two circles from 0.001 ft to 5,000 mi', () => {
       (small, large, fraction) => (large + small) * (1 + fraction / 5),
       () => 0
     ));
-});
-
-describe('coverage of degenerate sets', () => {
-  const createDisc = (lat: number, lng: number, meters: number): Disc => ({
-    center: { lat, lng },
-    meters,
-  });
-  const createDiscs = (count: number, create: (index: number) => Disc) =>
-    Array.from({ length: count }, (_, index) => create(index));
-
-  it.each([
-    ['identical circles', createDiscs(2000, () => createDisc(10, 20, 5000))],
-    [
-      'both sides of the antimeridian',
-      [createDisc(10, 180, 5000), createDisc(10, -180, 5000)],
-    ],
-    [
-      'a pole at many longitudes',
-      createDiscs(36, (index) => createDisc(90, index * 10 - 180, 5000)),
-    ],
-    [
-      'centres a few rounding errors apart',
-      createDiscs(100, (index) =>
-        createDisc(
-          40 + (index % 10) * 1e-14,
-          20 + Math.floor(index / 10) * 1e-14,
-          5000
-        )
-      ),
-    ],
-  ])('counts %s as one circle', async (_name, discs) => {
-    const { union, common } = await measureDiscs(discs);
-    expectRelativelyClose(union, getDiscArea(5000), 1e-9);
-    expectRelativelyClose(common, getDiscArea(5000), 1e-9);
-  });
-
-  it('takes the outer and the inner of concentric rings', async () => {
-    const { union, common } = await measureDiscs(
-      [3000, 8000, 1000].map((meters) => createDisc(-90, 0, meters))
-    );
-    expectRelativelyClose(union, getDiscArea(8000), 1e-9);
-    expectRelativelyClose(common, getDiscArea(1000), 1e-9);
-  });
-
-  it('gives the whole sphere when no edge is left', async () => {
-    const { union, common } = await measureDiscs([
-      createDisc(90, 0, 8e6),
-      createDisc(-90, 0, 8e6),
-      ...createDiscs(4, (index) => createDisc(0, index * 90 - 180, 8e6)),
-    ]);
-    expectRelativelyClose(union, SPHERE_AREA, 1e-9);
-    expect(common).toBe(0);
-  });
-
-  it('leaves both poles out of a belt around the equator', async () => {
-    const stepMeters = (Math.PI / 3) * SPHERE_RADIUS_METERS;
-    const { union } = await measureDiscs(
-      createDiscs(6, (index) => createDisc(0, index * 60 - 180, 5e6))
-    );
-    expectRelativelyClose(
-      union,
-      6 * (getDiscArea(5e6) - getLensArea(5e6, 5e6, stepMeters)),
-      1e-9
-    );
-  });
-
-  it('measures tiny pairs on opposite sides of the Earth', async () => {
-    const discs = [
-      { lat: 10, lng: 20 },
-      { lat: -10, lng: -160 },
-    ].flatMap((center) => [
-      { center, meters: 0.001 },
-      { center: getReferenceDestination(center, 0.001, 40), meters: 0.001 },
-    ]);
-    const expectedUnion =
-      4 * getDiscArea(0.001) - 2 * getLensArea(0.001, 0.001, 0.001);
-    expectRelativelyClose(
-      (await measureDiscs(discs)).union,
-      expectedUnion,
-      TOLERANCE
-    );
-  });
-
-  it.each([
-    ['overlap at its centre', 20_000, 0, 15_000],
-    ['meet at its centre', 5000, 0, 0],
-    ['leave a hole', 1000, 4000, 0],
-  ])(
-    'measures 2,000 circles on a 5 km ring that %s',
-    async (_name, meters, holeMeters, commonMeters) => {
-      const { union, common } = await measureDiscs(
-        createDiscs(2000, (index) => ({
-          center: getReferenceDestination(
-            { lat: 60, lng: 180 },
-            5000,
-            index * 0.18
-          ),
-          meters,
-        }))
-      );
-      expectRelativelyClose(
-        union,
-        getDiscArea(5000 + meters) - getDiscArea(holeMeters),
-        TOLERANCE
-      );
-      expectRelativelyClose(common, getDiscArea(commonMeters), TOLERANCE);
-    }
-  );
 });

@@ -1,4 +1,5 @@
 import { buildCircle } from '@test/support/item-builders';
+import { Decimal } from 'decimal.js';
 import fc from 'fast-check';
 
 import type { LatLng } from '@/core/geo/lat-lng';
@@ -65,4 +66,29 @@ export function createClusterArbitrary(
         meters: size * scale,
       })),
     }));
+}
+
+const Precise = Decimal.clone({ precision: 60 });
+
+/** The lens of two caps by the Gauss-Bonnet theorem, in 60-digit arithmetic. */
+export function getLensArea(...meters: [number, number, number]): number {
+  const [first, second, distance] = meters.map((value) => {
+    const angle = new Precise(value).div(SPHERE_RADIUS_METERS);
+    return { cos: angle.cos(), sin: angle.sin() };
+  });
+  const getCorner = (
+    opposite: typeof first,
+    left: typeof first,
+    right: typeof first
+  ) =>
+    opposite.cos
+      .minus(left.cos.times(right.cos))
+      .div(left.sin.times(right.sin))
+      .acos();
+  return Precise.acos(-1)
+    .minus(getCorner(distance, first, second))
+    .minus(getCorner(second, first, distance).times(first.cos))
+    .minus(getCorner(first, second, distance).times(second.cos))
+    .times(2 * SPHERE_RADIUS_METERS ** 2)
+    .toNumber();
 }

@@ -23,8 +23,8 @@ import {
 
 import { useItemListState } from '../item-list-context';
 import { useRowLimit } from '../use-row-limit';
-import { CoverageSummary } from './_coverage-summary';
 import { CoverageProgress } from './_coverage-progress';
+import { CoverageSummary } from './_coverage-summary';
 import { UncoveredCard } from './_uncovered-card';
 import { useCameraTarget } from './_use-camera-target';
 import { useCircles } from './_use-circles';

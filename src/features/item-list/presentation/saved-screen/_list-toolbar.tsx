@@ -52,7 +52,7 @@ export function ListToolbar({
               ? 'selection.deselectAll'
               : 'selection.selectAll'
           )}
-          onPress={selection.toggleAllMatches}
+          onPress={() => void selection.toggleAllMatches()}
         />
       ) : (
         <>

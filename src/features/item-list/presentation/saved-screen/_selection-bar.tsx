@@ -34,7 +34,7 @@ export function SelectionBar({
       <ScrollView
         horizontal
         keyboardShouldPersistTaps="handled"
-        showsHorizontalScrollIndicator={false}
+        persistentScrollbar
         style={styles.bar}
         contentContainerStyle={styles.tiles}
       >

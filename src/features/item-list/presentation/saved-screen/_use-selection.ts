@@ -1,10 +1,16 @@
 import { useCallback, useEffect, useMemo, useState } from 'react';
 
 import { playHaptic } from '@/core/haptics/play-haptic';
+import { useNotifications } from '@/core/notifications/use-notifications';
+import { forEachInSlices } from '@/core/scheduling/time-slicing';
 import type { MapItem } from '@/features/map/domain/models/map-item';
 import { useMapServices } from '@/features/map/presentation/map-context';
 
-import type { ItemKind, ListSection } from '../../domain/listing/list-rows';
+import {
+  getSectionItems,
+  type ItemKind,
+  type ListSection,
+} from '../../domain/listing/list-rows';
 
 type IdsByKind = Readonly<Record<ItemKind, ReadonlySet<string>>>;
 
@@ -24,11 +30,12 @@ export interface Selection {
   /** Also starts selection mode. */
   toggleItem(item: MapItem): void;
   /** Selects every match of the current search, or deselects them all. */
-  toggleAllMatches(): void;
+  toggleAllMatches(): Promise<void>;
 }
 
 export function useSelection(sections: readonly ListSection[]): Selection {
   const { itemStore } = useMapServices();
+  const { runWithProgress } = useNotifications();
   const [activeIds, setIds] = useState<IdsByKind>();
   const ids = activeIds ?? NO_IDS;
   const hasAllMatches = useMemo(
@@ -64,16 +71,20 @@ export function useSelection(sections: readonly ListSection[]): Selection {
     });
   }, []);
 
-  function toggleAllMatches(): void {
-    const nextIds = { ...ids };
-    for (const { kind, items } of sections) {
-      const kindIds = new Set(ids[kind]);
-      items.forEach(({ id }) =>
-        hasAllMatches ? kindIds.delete(id) : kindIds.add(id)
-      );
-      nextIds[kind] = kindIds;
-    }
+  async function toggleAllMatches(): Promise<void> {
+    const nextIds = {
+      circle: new Set(ids.circle),
+      marker: new Set(ids.marker),
+    };
     playHaptic('select');
+    await runWithProgress('common.working', (onProgress) =>
+      forEachInSlices(
+        getSectionItems(sections),
+        ({ id, kind }) =>
+          hasAllMatches ? nextIds[kind].delete(id) : nextIds[kind].add(id),
+        { onProgress }
+      )
+    );
     setIds(nextIds);
   }
 
