@@ -17,8 +17,9 @@ export async function openTable(
   task: TaskOptions
 ): Promise<Table> {
   // The CR of a CRLF is trimmed with the padding of a row's last cell.
-  const hasLoneReturn = fileText.includes('\r') && /\r(?!\n)/.test(fileText);
-  const text = hasLoneReturn ? fileText.replace(/\r\n?/g, '\n') : fileText;
+  const text = hasLoneReturn(fileText)
+    ? fileText.replace(/\r\n?/g, '\n')
+    : fileText;
   const layout = detectLayout(text);
   if (!layout) throw new ImportError({ key: 'import.error.noCoordinates' });
 
@@ -35,6 +36,15 @@ export async function openTable(
     );
   }
   return table;
+}
+
+/** Without a JIT, `indexOf` scans several times faster than a pattern. */
+function hasLoneReturn(text: string): boolean {
+  let index = text.indexOf('\r');
+  while (index >= 0 && text[index + 1] === '\n') {
+    index = text.indexOf('\r', index + 1);
+  }
+  return index >= 0;
 }
 
 function hasMoreLines(text: string, lineCount: number): boolean {
