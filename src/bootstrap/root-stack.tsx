@@ -2,6 +2,7 @@ import { DarkTheme, DefaultTheme, Stack, ThemeProvider } from 'expo-router';
 import type { ReactNode } from 'react';
 import { Platform } from 'react-native';
 
+import { ProgressOverlay } from '@/core/notifications/progress-overlay';
 import { useTheme } from '@/core/theme/theme';
 
 // An opaque screen detaches the Android map and leaks its renderer, so every
@@ -33,6 +34,7 @@ export function RootStack(): ReactNode {
         <Stack.Screen name="paywall" options={MODAL_OPTIONS} />
         <Stack.Screen name="restore" options={MODAL_OPTIONS} />
       </Stack>
+      <ProgressOverlay />
     </ThemeProvider>
   );
 }

@@ -10,3 +10,14 @@ jest.mock('react-native-reanimated/mock', () =>
 );
 
 jest.mock('expo-font', () => ({ useFonts: () => [true, null] }));
+
+// The measurements of FlashList's own jestSetup.js, which cannot be used whole:
+// it replaces the list with an export that version 2.0.2 lacks.
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
+  ...jest.requireActual(
+    '@shopify/flash-list/dist/recyclerview/utils/measureLayout'
+  ),
+  measureParentSize: () => ({ x: 0, y: 0, width: 400, height: 900 }),
+  measureFirstChildLayout: () => ({ x: 0, y: 0, width: 400, height: 900 }),
+  measureItemLayout: () => ({ x: 0, y: 0, width: 400, height: 60 }),
+}));

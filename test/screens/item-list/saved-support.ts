@@ -7,17 +7,6 @@ import { StyleSheet } from 'react-native';
 import type { MapItem } from '@/features/map/domain/models/map-item';
 import { SWATCH_COLORS } from '@/features/map/domain/models/swatch';
 
-// The measurements of FlashList's own jestSetup.js, which cannot be used whole:
-// it replaces the list with an export that version 2.0.2 lacks.
-jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
-  ...jest.requireActual(
-    '@shopify/flash-list/dist/recyclerview/utils/measureLayout'
-  ),
-  measureParentSize: () => ({ x: 0, y: 0, width: 400, height: 900 }),
-  measureFirstChildLayout: () => ({ x: 0, y: 0, width: 400, height: 900 }),
-  measureItemLayout: () => ({ x: 0, y: 0, width: 400, height: 60 }),
-}));
-
 const NEWER_TIMESTAMP = '2026-02-01T00:00:00.000Z';
 
 /** The circles overlap. Only Café Luna is covered, by Zone 9. */

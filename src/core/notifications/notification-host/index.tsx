@@ -2,7 +2,6 @@ import { useIsFocused } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { ConfirmationDialog } from './_confirmation-dialog';
-import { ProgressOverlay } from './_progress-overlay';
 import { SnackbarView } from './_snackbar-view';
 
 interface NotificationHostProps {
@@ -11,7 +10,7 @@ interface NotificationHostProps {
 }
 
 /**
- * Shows the notification store while its screen is on top. Each screen has its
+ * Shows the snackbar and dialog while its screen is on top. Each screen has its
  * own, because iOS presents a modal screen above every view of the root.
  */
 export function NotificationHost({
@@ -22,7 +21,6 @@ export function NotificationHost({
     <>
       <SnackbarView bottomOffset={bottomOffset} />
       <ConfirmationDialog />
-      <ProgressOverlay />
     </>
   );
 }
