@@ -117,12 +117,23 @@ def upgrade() -> None:
         ),
     )
     with op.batch_alter_table("subscriptions", schema=None) as batch_op:
-        batch_op.create_index(batch_op.f("ix_subscriptions_email"), ["email"], unique=False)
         batch_op.create_index(
-            batch_op.f("ix_subscriptions_install_id"), ["install_id"], unique=False
+            batch_op.f("ix_subscriptions_email"),
+            ["email"],
+            unique=False,
+            sqlite_where=sa.text("email IS NOT NULL"),
         )
         batch_op.create_index(
-            batch_op.f("ix_subscriptions_replaced_ref"), ["replaced_ref"], unique=False
+            batch_op.f("ix_subscriptions_install_id"),
+            ["install_id"],
+            unique=False,
+            sqlite_where=sa.text("install_id IS NOT NULL"),
+        )
+        batch_op.create_index(
+            batch_op.f("ix_subscriptions_replaced_ref"),
+            ["replaced_ref"],
+            unique=False,
+            sqlite_where=sa.text("replaced_ref IS NOT NULL"),
         )
         batch_op.create_index(
             batch_op.f("ix_subscriptions_status"), ["status", "current_period_end"], unique=False

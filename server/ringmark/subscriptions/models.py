@@ -4,7 +4,7 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID, uuid4
 
-from sqlalchemy import ForeignKey, Index, UniqueConstraint
+from sqlalchemy import ForeignKey, Index, UniqueConstraint, column
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from ringmark.clock import get_current_time
@@ -12,11 +12,19 @@ from ringmark.database import Base
 from ringmark.stores.base import EntitlementStatus, Plan, StoreName, SubscriptionKey
 
 
+def create_sparse_index(column_name: str) -> Index:
+    """Leave NULLs out. SQLite counts them as one value, and would then scan the table instead."""
+    return Index(None, column_name, sqlite_where=column(column_name).is_not(None))
+
+
 class Subscription(Base):
     __tablename__ = "subscriptions"
     __table_args__ = (
         UniqueConstraint("subscription_ref", "store", "is_sandbox"),
         Index(None, "status", "current_period_end"),
+        create_sparse_index("replaced_ref"),
+        create_sparse_index("install_id"),
+        create_sparse_index("email"),
     )
 
     id: Mapped[int] = mapped_column(primary_key=True)
@@ -24,11 +32,11 @@ class Subscription(Base):
     subscription_ref: Mapped[str]
     is_sandbox: Mapped[bool]
     # The `subscription_ref` that this subscription replaced in a Google Play plan change.
-    replaced_ref: Mapped[str | None] = mapped_column(index=True)
+    replaced_ref: Mapped[str | None]
     # The purchasing install, and the account token of its checkout.
-    install_id: Mapped[UUID | None] = mapped_column(index=True)
+    install_id: Mapped[UUID | None]
     customer_ref: Mapped[str | None]
-    email: Mapped[str | None] = mapped_column(index=True)
+    email: Mapped[str | None]
     status: Mapped[EntitlementStatus]
     plan: Mapped[Plan]
     current_period_end: Mapped[datetime | None]
