@@ -52,3 +52,15 @@ export async function mapInSlices<Input, Output>(
   );
   return outputs;
 }
+
+/** Returns options whose progress fills the range from `start` to `end`. */
+export function createSubtask(
+  { signal, onProgress }: TaskOptions,
+  start: number,
+  end: number
+): TaskOptions {
+  return {
+    signal,
+    onProgress: (fraction) => onProgress?.(start + fraction * (end - start)),
+  };
+}

@@ -38,18 +38,6 @@ export function createDamageError(format: string): ImportError {
   return new ImportError({ key: 'import.error.damaged', params: { format } });
 }
 
-/** Returns options whose progress fills the range from `start` to `end`. */
-export function createSubtask(
-  { signal, onProgress }: TaskOptions,
-  start: number,
-  end: number
-): TaskOptions {
-  return {
-    signal,
-    onProgress: (fraction) => onProgress?.(start + fraction * (end - start)),
-  };
-}
-
 /** {@link forEachInSlices}, but a cancellation throws. */
 export async function visitValues<Value>(
   values: readonly Value[],

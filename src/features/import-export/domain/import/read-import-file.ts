@@ -2,6 +2,7 @@ import { err, ok, type Result } from 'neverthrow';
 
 import { parseCoordinates } from '@/core/geo/coordinate-text';
 import type { Message } from '@/core/i18n/message';
+import { createSubtask } from '@/core/scheduling/time-slicing';
 import {
   type TaskOptions,
   yieldToEventLoop,
@@ -16,7 +17,7 @@ import {
   type ImportContext,
   type ImportPreview,
 } from './import-plan';
-import { assertByteCount, createSubtask, ImportError } from './import-task';
+import { assertByteCount, ImportError } from './import-task';
 import { createPlanBuilder, type PlanBuilder } from './plan-builder';
 import { openTable } from './table/parse-table';
 import { planTable } from './table/plan-table';

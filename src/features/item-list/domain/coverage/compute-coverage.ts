@@ -1,6 +1,7 @@
 import type { LatLng } from '@/core/geo/lat-lng';
 import { EARTH_RADIUS_METERS } from '@/core/geo/sphere';
 import {
+  createSubtask,
   forEachInSlices,
   type TaskOptions,
 } from '@/core/scheduling/time-slicing';
@@ -11,7 +12,6 @@ import {
 } from '@/features/map/domain/models/map-item';
 import { convertRadiusToMeters } from '@/features/map/domain/models/radius';
 
-import { scaleProgress } from '../scale-progress';
 import { type Cap, createCap, getUnitVector } from './cap';
 import { type CapNode, createCapNode, isPointCovered } from './cap-tree';
 import { getConvexOutline } from './convex-outline';
@@ -39,10 +39,8 @@ export async function computeCoverage(
   markers: readonly Marker[],
   { signal, onProgress }: TaskOptions = {}
 ): Promise<Coverage | undefined> {
-  const getPhaseOptions = (start: number, end: number): TaskOptions => ({
-    signal,
-    onProgress: scaleProgress(onProgress, start, end),
-  });
+  const getPhaseOptions = (start: number, end: number): TaskOptions =>
+    createSubtask({ signal, onProgress }, start, end);
 
   const { outerCaps, innerCaps } = await groupConcentricCaps(
     circles,

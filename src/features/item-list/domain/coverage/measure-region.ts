@@ -1,9 +1,9 @@
 import {
+  createSubtask,
   forEachInSlices,
   type TaskOptions,
 } from '@/core/scheduling/time-slicing';
 
-import { scaleProgress } from '../scale-progress';
 import { getSweptArea } from './arc-area';
 import { findBoundaryArcs, type SetOperation } from './boundary-arcs';
 import type { Arc, Cap } from './cap';
@@ -31,7 +31,7 @@ export async function measureRegion(
       boundary.arcs.forEach((arc) => arcs.push(arc));
       boundary.neighbors.forEach((other) => components.merge(cap, other));
     },
-    { signal, onProgress: scaleProgress(onProgress, 0, 0.9) }
+    createSubtask({ signal, onProgress }, 0, 0.9)
   );
 
   // Each connected boundary has an apex of its own. From a distant apex,
@@ -42,7 +42,7 @@ export async function measureRegion(
     (arc) => {
       steradians += getSweptArea(arc, components.findSmallestCap(arc.cap));
     },
-    { signal, onProgress: scaleProgress(onProgress, 0.9, 1) }
+    createSubtask({ signal, onProgress }, 0.9, 1)
   );
   return { arcs, steradians };
 }

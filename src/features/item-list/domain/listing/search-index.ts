@@ -1,6 +1,7 @@
 import type { LatLng } from '@/core/geo/lat-lng';
 import { getDistanceMeters } from '@/core/geo/sphere';
 import {
+  createSubtask,
   forEachInSlices,
   mapInSlices,
   type TaskOptions,
@@ -10,7 +11,6 @@ import {
   type MapItem,
 } from '@/features/map/domain/models/map-item';
 
-import { scaleProgress } from '../scale-progress';
 import { getNaturalSortKey, normalizeSearchText } from './label-text';
 import { sortInSlices } from './sort-in-slices';
 
@@ -60,12 +60,12 @@ export async function buildSearchIndex(
       rank: getRank(item, options),
       nameKey: undefined,
     }),
-    scaleProgress(onProgress, 0, 0.25)
+    createSubtask({ onProgress }, 0, 0.25).onProgress
   );
   const sortedEntries = await sortInSlices(
     entries,
     compareEntries,
-    scaleProgress(onProgress, 0.25, 1)
+    createSubtask({ onProgress }, 0.25, 1).onProgress
   );
   const sortedItems: MapItem[] = [];
   const titles: string[] = [];

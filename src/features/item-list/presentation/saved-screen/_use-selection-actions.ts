@@ -3,7 +3,10 @@ import { router } from 'expo-router';
 import { useCoreServices } from '@/core/context/core-context';
 import type { Message } from '@/core/i18n/message';
 import { useNotifications } from '@/core/notifications/use-notifications';
-import type { TaskOptions } from '@/core/scheduling/time-slicing';
+import {
+  createSubtask,
+  type TaskOptions,
+} from '@/core/scheduling/time-slicing';
 import type { ItemChange } from '@/features/map/domain/models/item-change';
 import type { Radius } from '@/features/map/domain/models/radius';
 import type { SwatchColor } from '@/features/map/domain/models/swatch';
@@ -16,7 +19,6 @@ import {
   createRadiusChange,
   createRecolorChange,
 } from '../../domain/bulk-edits';
-import { scaleProgress } from '../../domain/scale-progress';
 import {
   findSelectedItems,
   type SelectedItems,
@@ -61,9 +63,12 @@ export function useSelectionActions(selection: Selection): SelectionActions {
         const items = await findSelectedItems(
           itemStore.getState().items,
           selection.listIds(),
-          scaleProgress(onProgress, 0, 0.2)
+          createSubtask({ onProgress }, 0, 0.2).onProgress
         );
-        return createChange(items, scaleProgress(onProgress, 0.2, 1));
+        return createChange(
+          items,
+          createSubtask({ onProgress }, 0.2, 1).onProgress
+        );
       }
     );
     await applyUndoableChange(change, message);

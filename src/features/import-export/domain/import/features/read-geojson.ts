@@ -1,9 +1,11 @@
-import type { TaskOptions } from '@/core/scheduling/time-slicing';
+import {
+  createSubtask,
+  type TaskOptions,
+} from '@/core/scheduling/time-slicing';
 
 import {
   assertItemCount,
   createDamageError,
-  createSubtask,
   ImportError,
   visitRanges,
   visitValues,

@@ -1,10 +1,13 @@
 import type { Element } from '@xmldom/xmldom';
 
-import type { TaskOptions } from '@/core/scheduling/time-slicing';
+import {
+  createSubtask,
+  type TaskOptions,
+} from '@/core/scheduling/time-slicing';
 
 import { RINGMARK_NAMESPACE } from '../../gpx-namespace';
 import { readPointRadius } from '../features/feature-radius';
-import { assertItemCount, createSubtask, visitValues } from '../import-task';
+import { assertItemCount, visitValues } from '../import-task';
 import type { PlanBuilder } from '../plan-builder';
 import { readPosition } from '../read-position';
 import { splitXml } from './split-xml';

@@ -1,11 +1,14 @@
 import { kml } from '@tmcw/togeojson';
 import type { Document } from '@xmldom/xmldom';
 
-import type { TaskOptions } from '@/core/scheduling/time-slicing';
+import {
+  createSubtask,
+  type TaskOptions,
+} from '@/core/scheduling/time-slicing';
 
 import { addFeature } from '../features/add-feature';
 import type { JsonObject } from '../features/json-values';
-import { assertItemCount, createSubtask, visitValues } from '../import-task';
+import { assertItemCount, visitValues } from '../import-task';
 import type { PlanBuilder } from '../plan-builder';
 import { createStyleResolver, getPinColor } from './kml-styles';
 import { splitXml, type XmlFragment } from './split-xml';
