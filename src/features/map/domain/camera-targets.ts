@@ -25,6 +25,8 @@ export type CameraTarget = (viewport: Viewport) => Camera | undefined;
 
 /** The gap in dp between framed items and the edge of the padded area. */
 const FRAME_MARGIN = 40;
+/** A wider gap, which keeps the outermost markers clear of the controls. */
+const CONTROLS_MARGIN = 80;
 const MIN_LEGIBLE_RADIUS = 24;
 const MIN_POSITION_ZOOM = 13;
 
@@ -53,7 +55,7 @@ export function createBoundsTarget(bounds: Bounds): CameraTarget {
   const isPoint = bounds.south === bounds.north && bounds.west === bounds.east;
   if (isPoint)
     return createPositionTarget({ lat: bounds.south, lng: bounds.west });
-  return (viewport) => fitCamera(viewport, bounds);
+  return (viewport) => fitCamera(viewport, bounds, CONTROLS_MARGIN);
 }
 
 /**
@@ -121,10 +123,14 @@ function panCamera(viewport: Viewport, offset: Point): Camera {
   return { ...getPositionAt(viewport, point), zoom: viewport.camera.zoom };
 }
 
-function fitCamera(viewport: Viewport, bounds: Bounds): Camera {
+function fitCamera(
+  viewport: Viewport,
+  bounds: Bounds,
+  margin = FRAME_MARGIN
+): Camera {
   const { width, height } = getPaddedSize(viewport);
   return getCameraForBounds(bounds, {
-    width: Math.max(FRAME_MARGIN, width - 2 * FRAME_MARGIN),
-    height: Math.max(FRAME_MARGIN, height - 2 * FRAME_MARGIN),
+    width: Math.max(FRAME_MARGIN, width - 2 * margin),
+    height: Math.max(FRAME_MARGIN, height - 2 * margin),
   });
 }

@@ -47,10 +47,14 @@ export function MapScreen({
   return (
     <View style={styles.screen}>
       <MapLayer layout={layout} />
-      <CircleHandles isInteractive={isFocused} />
       {isFocused && (
         <View style={[styles.overlay, layout.padding]}>
           <Crosshair />
+        </View>
+      )}
+      <CircleHandles isInteractive={isFocused} />
+      {isFocused && (
+        <View style={[styles.overlay, layout.padding]}>
           {!hasBottomSheet && <BottomControls />}
           <TopControls />
         </View>
