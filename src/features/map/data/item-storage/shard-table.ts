@@ -70,9 +70,10 @@ export function createShard(key: string, items: MapItem[] = []): Shard {
 /** Returns the text to store for `shard`, or `null` when it is empty. */
 export function encodeShard({ items, importIds }: Shard): string | null {
   const records: unknown[] = [];
-  items.forEach((item, index) => {
+  for (let index = 0; index < items.length; index += 1) {
+    const item = items[index];
     if (item) records.push(encodeRecord(item, importIds[index] ?? null));
-  });
+  }
   return records.length > 0 ? JSON.stringify(records) : null;
 }
 
