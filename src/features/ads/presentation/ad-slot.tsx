@@ -1,10 +1,9 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { useStore } from 'zustand';
 
 import { useTranslate } from '@/core/i18n/use-translate';
 import { createStyles } from '@/core/theme/create-styles';
-import { useSubscription } from '@/features/subscription/presentation/subscription-context';
+import { useShowsAds } from '@/features/subscription/presentation/subscription-context';
 
 import { useAds } from './ads-context';
 
@@ -13,11 +12,7 @@ export function AdSlot(): ReactNode {
   const t = useTranslate();
   const styles = useStyles();
   const { AdBanner } = useAds();
-  const isFreeUser = useStore(
-    useSubscription().entitlementStore,
-    ({ status, isPremium }) => status === 'ready' && !isPremium
-  );
-  if (!isFreeUser) return null;
+  if (!useShowsAds()) return null;
 
   return (
     <View role="complementary" aria-label={t('ads.label')} style={styles.slot}>

@@ -3,7 +3,10 @@ import type { NotificationActions } from '@/core/notifications/notification-stor
 import { updateItem } from '@/features/map/domain/models/item-factory';
 import { getItemPosition } from '@/features/map/domain/models/map-item';
 import type { ItemStore } from '@/features/map/presentation/stores/item-state';
-import type { EntitlementStore } from '@/features/subscription/presentation/stores/entitlement-store';
+import {
+  type EntitlementStore,
+  isFreeUser,
+} from '@/features/subscription/presentation/stores/entitlement-store';
 
 import type { LocationProvider } from '../domain/location-provider';
 import { startPositionWatch } from '../domain/position-watch';
@@ -87,7 +90,7 @@ export function createFollowController({
     const { permission, hasPermission } = locationStore.getState();
     const shouldFollow =
       status === 'ready' &&
-      entitlementStore.getState().isPremium &&
+      !isFreeUser(entitlementStore.getState()) &&
       items.getFollowingCircles().length > 0;
 
     if (!shouldFollow || !hasPermission) {

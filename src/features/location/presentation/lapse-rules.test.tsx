@@ -12,7 +12,11 @@ import {
 } from '@test/support/stored-settings';
 
 const circle = buildCircle({ followsLocation: true });
-const FREE_ENTITLEMENT = { status: 'ready', isPremium: false } as const;
+const FREE_ENTITLEMENT = {
+  status: 'ready',
+  isKnown: true,
+  isPremium: false,
+} as const;
 
 async function createStorageWithoutFill() {
   const storage = new MemoryStorage();

@@ -2,7 +2,10 @@ import type { NotificationActions } from '@/core/notifications/notification-stor
 import { updateItem } from '@/features/map/domain/models/item-factory';
 import type { ItemStore } from '@/features/map/presentation/stores/item-state';
 import type { SettingsStore } from '@/features/settings/presentation/settings-store';
-import type { EntitlementStore } from '@/features/subscription/presentation/stores/entitlement-store';
+import {
+  type EntitlementStore,
+  isFreeUser,
+} from '@/features/subscription/presentation/stores/entitlement-store';
 
 interface LapseDependencies {
   readonly itemStore: ItemStore;
@@ -47,8 +50,7 @@ export function enforceLapseRules({
   }
 
   function applyRules(): void {
-    const { status, isPremium } = entitlementStore.getState();
-    if (status !== 'ready' || isPremium) return;
+    if (!isFreeUser(entitlementStore.getState())) return;
     restoreFill();
     void freezeCircles();
   }

@@ -27,13 +27,14 @@ export function createStoredEntitlementCache(
       storage.getItem(ENTITLEMENT_KEY).then(
         (text) => {
           isRead = true;
-          // A damaged record holds nothing that the server cannot send again.
-          return parseEntitlement(text ?? '').unwrapOr(NO_ENTITLEMENT);
+          if (text === null) return NO_ENTITLEMENT;
+          return parseEntitlement(text).unwrapOr(undefined);
         },
         () => undefined
       ),
 
     writeEntitlement(entitlement) {
+      // A damaged record is replaced; an unreadable one may still be valid.
       if (!isRead) return;
       const record = { ...entitlement, checkedAt: new Date().toISOString() };
       writeQueue.enqueueWrite(ENTITLEMENT_KEY, () => JSON.stringify(record));

@@ -1,8 +1,8 @@
 import type { Entitlement } from './entitlement';
 
 export interface EntitlementCache {
-  /** Resolves with `undefined` when the storage cannot be read. */
+  /** Resolves with `undefined` when the record is damaged or unreadable. */
   readEntitlement(): Promise<Entitlement | undefined>;
-  /** Does nothing until a read has succeeded. */
+  /** Does nothing until the storage has been read. */
   writeEntitlement(entitlement: Entitlement): void;
 }

@@ -3,7 +3,7 @@ import { useStore } from 'zustand';
 import { createRequiredContext } from '@/core/context/create-required-context';
 
 import type { Billing } from '../domain/billing';
-import type { EntitlementStore } from './stores/entitlement-store';
+import { type EntitlementStore, isFreeUser } from './stores/entitlement-store';
 import type { PurchaseStore } from './stores/purchase-store';
 
 export interface SubscriptionContextValue {
@@ -20,4 +20,9 @@ export const [SubscriptionContext, useSubscription] =
 export function useIsPremium(): boolean {
   const { entitlementStore } = useSubscription();
   return useStore(entitlementStore, (state) => state.isPremium);
+}
+
+/** True only for a known free user, so that no subscriber requests an ad. */
+export function useShowsAds(): boolean {
+  return useStore(useSubscription().entitlementStore, isFreeUser);
 }

@@ -12,10 +12,12 @@ import type { EntitlementCache } from '../../domain/entitlement-cache';
 import type { SubscriptionApi } from '../../domain/subscription-api';
 
 interface EntitlementState {
-  /** `loading` until the cache is read. Launch never waits for the server. */
+  /** `loading` until the first read ends. Launch never waits for the server. */
   readonly status: 'loading' | 'ready';
   /** Stays true for a cached subscriber until a refresh has an outcome. */
   readonly isPremium: boolean;
+  /** False after a damaged or unreadable cache, until the server answers. */
+  readonly isKnown: boolean;
   readonly resolved: ResolvedEntitlement;
   /** Reads the cache if that has not succeeded yet, then asks the server. */
   refreshEntitlement(): Promise<void>;
@@ -24,6 +26,11 @@ interface EntitlementState {
 }
 
 export type EntitlementStore = StoreApi<EntitlementState>;
+
+/** True when ads show and the lapse rules apply. */
+export function isFreeUser({ isKnown, isPremium }: EntitlementState): boolean {
+  return isKnown && !isPremium;
+}
 
 export function createEntitlementStore(
   api: Pick<SubscriptionApi, 'refreshEntitlement'>,
@@ -37,12 +44,19 @@ export function createEntitlementStore(
   return createStore<EntitlementState>((set, get) => {
     function publish(cached: Entitlement, outcome?: RefreshOutcome): void {
       const resolved = resolveEntitlement(cached, outcome, Date.now());
-      set({ status: 'ready', isPremium: resolved.isPremium, resolved });
+      const isKnown = get().isKnown || !resolved.isOffline;
+      set({
+        status: 'ready',
+        isKnown,
+        isPremium: resolved.isPremium,
+        resolved,
+      });
     }
 
     async function readCache(): Promise<void> {
       const cached = await cache.readEntitlement();
-      if (!cached || isCacheRead) return;
+      if (isCacheRead) return;
+      if (!cached) return set({ status: 'ready' });
       isCacheRead = true;
       if (answeredRequestNumber === 0) publish(cached);
     }
@@ -60,6 +74,7 @@ export function createEntitlementStore(
     return {
       status: 'loading',
       isPremium: false,
+      isKnown: false,
       resolved: resolveEntitlement(NO_ENTITLEMENT, undefined, Date.now()),
 
       async refreshEntitlement() {
