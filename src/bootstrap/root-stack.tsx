@@ -8,7 +8,8 @@ import { useTheme } from '@/core/theme/theme';
 // An opaque screen detaches the Android map and leaks its renderer, so every
 // screen there is a transparent modal. iOS keeps its own swipe gestures.
 const IS_IOS = Platform.OS === 'ios';
-const PAGE_PRESENTATION = IS_IOS ? 'card' : 'transparentModal';
+// Unset means a card, or a modal when a link opens a page above another modal.
+const PAGE_PRESENTATION = IS_IOS ? undefined : 'transparentModal';
 const MODAL_OPTIONS = {
   presentation: IS_IOS ? 'modal' : 'transparentModal',
   animation: IS_IOS ? 'default' : 'slide_from_bottom',

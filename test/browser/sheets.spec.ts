@@ -39,3 +39,27 @@ test('swiping the editor down asks before it discards typed text', async ({
 
   await expect(app.getText('Discard your changes?')).toBeVisible();
 });
+
+test('with reduced motion, a zoom has no frames in between', async ({
+  app,
+  map,
+  page,
+}) => {
+  await page.emulateMedia({ reducedMotion: 'reduce' });
+  await app.restart();
+  const { zoom } = await map.getCamera();
+  await map.root.evaluate((root) => {
+    const zooms = new Set<number>();
+    new MutationObserver(() => {
+      zooms.add(JSON.parse(root.dataset.viewport!).camera.zoom);
+      document.body.dataset.zooms = [...zooms].join();
+    }).observe(root, { attributeFilter: ['data-viewport'] });
+  });
+
+  await app.press('Zoom in');
+
+  await expect(page.locator('body')).toHaveAttribute(
+    'data-zooms',
+    String(zoom + 1)
+  );
+});

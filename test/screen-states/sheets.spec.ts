@@ -84,6 +84,11 @@ defineScreenState('marker-sheet', ({ app }) => openMarkerSheet(app), {
   isMain: true,
 });
 
+defineScreenState('marker-sheet-copied', async ({ app }) => {
+  await openMarkerSheet(app);
+  await app.press('Copy coordinates');
+});
+
 defineScreenState('marker-sheet-expanded', async ({ app }) => {
   await openMarkerSheet(app);
   await app.expandSheet();

@@ -1,10 +1,14 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { KeyboardAvoidingView, Modal, ScrollView, View } from 'react-native';
 import { Dialog } from 'react-native-paper';
 
+import { useAppSize } from '@/core/theme/app-size';
 import { createStyles } from '@/core/theme/create-styles';
+import { useTheme } from '@/core/theme/theme';
 
 import { AppText } from './app-text';
+
+const MAX_HEIGHT_FRACTION = 0.86;
 
 interface AppDialogProps {
   readonly title: string;
@@ -22,6 +26,15 @@ export function AppDialog({
   actions,
 }: AppDialogProps): ReactNode {
   const styles = useStyles();
+  const { sizes, spacing } = useTheme();
+  const appSize = useAppSize();
+  const [availableHeight, setAvailableHeight] = useState(appSize.height);
+  // Paper's iOS surface is two views, on which percentages resolve wrongly.
+  const size = {
+    width: Math.min(appSize.width - 2 * spacing.xl, sizes.sidePanel),
+    maxHeight: availableHeight * MAX_HEIGHT_FRACTION,
+  };
+
   return (
     // The modal keeps touches and screen readers out of the screen below.
     <Modal
@@ -32,12 +45,17 @@ export function AppDialog({
       onRequestClose={() => onDismiss?.()}
     >
       <KeyboardAvoidingView behavior="padding" style={styles.window}>
-        <View style={styles.window}>
+        <View
+          style={styles.window}
+          onLayout={(event) =>
+            setAvailableHeight(event.nativeEvent.layout.height)
+          }
+        >
           <Dialog
             visible
             dismissable={onDismiss !== undefined}
             onDismiss={onDismiss}
-            style={styles.dialog}
+            style={[styles.dialog, size]}
           >
             <View testID="dialog" style={styles.frame}>
               <ScrollView
@@ -58,24 +76,20 @@ export function AppDialog({
   );
 }
 
-const useStyles = createStyles(
-  ({ colors, radii, spacing, sizes, shadows }) => ({
-    window: { flex: 1 },
-    dialog: {
-      alignSelf: 'center',
-      width: '88%',
-      maxWidth: sizes.sidePanel,
-      maxHeight: '90%',
-      borderRadius: radii.sheet,
-      backgroundColor: colors.surface,
-      boxShadow: shadows.floating,
-    },
-    frame: { flexShrink: 1 },
-    content: {
-      gap: spacing.md,
-      paddingHorizontal: spacing.xl,
-      paddingBottom: spacing.xl,
-    },
-    actions: { gap: spacing.sm, marginTop: spacing.sm },
-  })
-);
+const useStyles = createStyles(({ colors, radii, spacing, shadows }) => ({
+  window: { flex: 1 },
+  dialog: {
+    alignSelf: 'center',
+    marginHorizontal: 0,
+    borderRadius: radii.sheet,
+    backgroundColor: colors.surface,
+    boxShadow: shadows.floating,
+  },
+  frame: { flexShrink: 1 },
+  content: {
+    gap: spacing.md,
+    paddingHorizontal: spacing.xl,
+    paddingBottom: spacing.xl,
+  },
+  actions: { gap: spacing.sm, marginTop: spacing.sm },
+}));

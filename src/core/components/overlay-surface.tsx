@@ -21,7 +21,10 @@ export function OverlaySurface({
 }: OverlaySurfaceProps): ReactNode {
   const { colors, opacities, shadows, sizes, isDark, blurIntensity } =
     useTheme();
-  const opacity = HAS_BLUR ? opacities.blurredOverlay : opacities.solidOverlay;
+  const blurredOpacity = isDark
+    ? opacities.blurredDarkOverlay
+    : opacities.blurredLightOverlay;
+  const opacity = HAS_BLUR ? blurredOpacity : opacities.solidOverlay;
   const layerStyle = [
     StyleSheet.absoluteFill,
     { borderRadius: cornerRadius, zIndex: -1 },
@@ -29,6 +32,8 @@ export function OverlaySurface({
 
   return (
     <View
+      // A flattened view would mount its background layers below the map.
+      collapsable={false}
       style={[
         { borderRadius: cornerRadius, boxShadow: shadows.floating },
         style,

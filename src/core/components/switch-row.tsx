@@ -9,6 +9,7 @@ import { createStyles } from '@/core/theme/create-styles';
 
 import { Icon } from './icon';
 import { ListRow } from './list-row';
+import { Touchable } from './touchable';
 
 interface SwitchRowProps {
   readonly label: string;
@@ -35,27 +36,37 @@ export function SwitchRow({
   }
 
   return (
-    <ListRow
-      title={label}
-      leading={leading}
-      trailing={
-        <View style={styles.trailing}>
-          {isLocked && (
-            <View accessible role="img" aria-label={t('common.premiumOnly')}>
-              <Icon icon={Lock} color="textSecondary" size="iconSmall" />
-            </View>
-          )}
-          <Switch
-            accessibilityLabel={label}
-            value={value}
-            onValueChange={handleChange}
-          />
-        </View>
-      }
-    />
+    <View style={styles.row}>
+      {/* It widens the touch target; the switch stays the one named control. */}
+      <Touchable
+        role="none"
+        accessible={false}
+        tabIndex={-1}
+        onPress={() => handleChange(!value)}
+        style={styles.label}
+      >
+        <ListRow
+          title={label}
+          leading={leading}
+          trailing={
+            isLocked && (
+              <View accessible role="img" aria-label={t('common.premiumOnly')}>
+                <Icon icon={Lock} color="textSecondary" size="iconSmall" />
+              </View>
+            )
+          }
+        />
+      </Touchable>
+      <Switch
+        accessibilityLabel={label}
+        value={value}
+        onValueChange={handleChange}
+      />
+    </View>
   );
 }
 
 const useStyles = createStyles(({ spacing }) => ({
-  trailing: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  row: { flexDirection: 'row', alignItems: 'center', paddingRight: spacing.lg },
+  label: { flex: 1 },
 }));

@@ -74,3 +74,11 @@ function getLongitudeRange(
   }
   return { west, span: east - west };
 }
+
+export function getPointBounds({ lat, lng }: LatLng): Bounds {
+  return { south: lat, west: lng, north: lat, east: lng };
+}
+
+export function isPointBounds({ south, west, north, east }: Bounds): boolean {
+  return south === north && west === east;
+}

@@ -22,6 +22,8 @@ export const lightPalette = {
   scrim: '#14161C66',
   onSwatch: '#FFFFFF',
   userLocation: '#2F7CF6',
+  /** Stands in for the black swatch on a dark background. */
+  lightenedBlack: '#B4BAC7',
 };
 
 export type Palette = Readonly<typeof lightPalette>;
@@ -50,4 +52,5 @@ export const darkPalette: Palette = {
   scrim: '#00000099',
   onSwatch: '#FFFFFF',
   userLocation: '#2F7CF6',
+  lightenedBlack: '#B4BAC7',
 };

@@ -38,7 +38,8 @@ const tokens = {
     tint: 0.16,
     highlight: 0.45,
     selectedTint: 0.24,
-    blurredOverlay: 0.84,
+    blurredLightOverlay: 0.82,
+    blurredDarkOverlay: 0.85,
     solidOverlay: 0.96,
   },
   shadows: {
@@ -48,7 +49,7 @@ const tokens = {
     floating:
       '0px 1px 3px rgba(20, 22, 28, 0.1), 0px 8px 24px rgba(20, 22, 28, 0.12)',
   },
-  durations: { fade: 180, camera: 350 },
+  durations: { fade: 180, pulse: 500, camera: 350 },
   springs: { sheet: { duration: 300, dampingRatio: 1 } },
   blurIntensity: 40,
   /** Caps text scaling in chrome whose size is fixed, such as map labels. */

@@ -1,5 +1,4 @@
 export const commonText = {
-  'common.appName': 'Ringmark',
   'common.back': 'Back',
   'common.cancel': 'Cancel',
   'common.close': 'Close',

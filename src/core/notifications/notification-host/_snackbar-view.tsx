@@ -5,6 +5,7 @@ import { useStore } from 'zustand';
 import { useAnnouncement } from '@/core/accessibility/use-announcement';
 import { AppText } from '@/core/components/app-text';
 import { useCoreServices } from '@/core/context/core-context';
+import { useAppSize } from '@/core/theme/app-size';
 import { createStyles } from '@/core/theme/create-styles';
 import { useTheme } from '@/core/theme/theme';
 
@@ -15,7 +16,9 @@ export function SnackbarView({
 }): ReactNode {
   const { notificationStore, translate: t } = useCoreServices();
   const styles = useStyles();
-  const { maxChromeFontScale } = useTheme();
+  const { maxChromeFontScale, sizes, spacing } = useTheme();
+  // Paper's iOS surface is two views, of which `maxWidth` reaches only one.
+  const width = Math.min(useAppSize().width, sizes.sidePanel) - 2 * spacing.lg;
   const snackbar = useStore(notificationStore, (state) => state.snackbar);
   const text = snackbar && t(snackbar.message);
   useAnnouncement(text);
@@ -43,7 +46,7 @@ export function SnackbarView({
         }
       }
       wrapperStyle={[styles.wrapper, { bottom: bottomOffset }]}
-      style={styles.snackbar}
+      style={[styles.snackbar, { width }]}
     >
       <AppText
         color="onInverseSurface"
@@ -55,15 +58,13 @@ export function SnackbarView({
   );
 }
 
-const useStyles = createStyles(({ radii, spacing, sizes, typography }) => ({
+const useStyles = createStyles(({ radii, sizes, typography }) => ({
   wrapper: {
     alignItems: 'center',
     paddingBottom: 0,
-    paddingHorizontal: spacing.lg,
+    paddingHorizontal: 0,
   },
   snackbar: {
-    width: '100%',
-    maxWidth: sizes.sidePanel,
     marginHorizontal: 0,
     borderRadius: radii.card,
   },

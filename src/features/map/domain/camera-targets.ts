@@ -1,4 +1,4 @@
-import type { Bounds } from '@/core/geo/bounds';
+import { type Bounds, isPointBounds } from '@/core/geo/bounds';
 import type { LatLng } from '@/core/geo/lat-lng';
 import { getMetersPerDp, type Point } from '@/core/geo/mercator';
 
@@ -52,8 +52,7 @@ export function createPanTarget(offset: Point): CameraTarget {
 }
 
 export function createBoundsTarget(bounds: Bounds): CameraTarget {
-  const isPoint = bounds.south === bounds.north && bounds.west === bounds.east;
-  if (isPoint)
+  if (isPointBounds(bounds))
     return createPositionTarget({ lat: bounds.south, lng: bounds.west });
   return (viewport) => fitCamera(viewport, bounds, CONTROLS_MARGIN);
 }

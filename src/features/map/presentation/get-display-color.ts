@@ -1,6 +1,6 @@
-import { SWATCH_COLORS, type SwatchColor } from '../domain/models/swatch';
+import { darkPalette } from '@/core/theme/palette';
 
-const BLACK_ON_DARK = '#B4BAC7';
+import { SWATCH_COLORS, type SwatchColor } from '../domain/models/swatch';
 
 /** Returns `color`, except that black is lightened on a dark background. */
 export function getDisplayColor(
@@ -8,6 +8,6 @@ export function getDisplayColor(
   isDarkBackground: boolean
 ): string {
   return isDarkBackground && color === SWATCH_COLORS.black
-    ? BLACK_ON_DARK
+    ? darkPalette.lightenedBlack
     : color;
 }

@@ -15,6 +15,8 @@ import { useMapServices } from './map-context';
 import { useUndoableChange } from './use-undoable-change';
 
 interface ItemActions {
+  /** Withdraws an Undo that would overwrite `item` with an older record. */
+  saveItem(item: MapItem): void;
   dropMarker(position: LatLng): void;
   /** Returns false, changing nothing, if the item is deleted or about to be. */
   moveItemTo(id: string, position: LatLng): boolean;
@@ -31,6 +33,13 @@ export function useItemActions(): ItemActions {
   const applyUndoableChange = useUndoableChange();
 
   return useMemo(() => {
+    function saveItem(item: MapItem): void {
+      const olderItems = overlayStore.getState().undoChange?.savedItems;
+      if (olderItems?.some(({ id }) => id === item.id))
+        notificationStore.getState().dismissSnackbar();
+      void itemStore.getState().applyChange({ savedItems: [item] });
+    }
+
     function dropMarker(position: LatLng): void {
       const marker = createMarker({
         id: generateId(),
@@ -38,7 +47,8 @@ export function useItemActions(): ItemActions {
         color: settingsStore.getState().settings.defaultMarkerColor,
       });
       playHaptic('drop');
-      void itemStore.getState().applyChange({ savedItems: [marker] });
+      saveItem(marker);
+      overlayStore.setState({ placedItem: marker });
     }
 
     function recordRingCenter(circle: Circle): void {
@@ -63,9 +73,11 @@ export function useItemActions(): ItemActions {
       ) {
         recordRingCenter(item);
       }
+      const placedItem = moveItem(item, destination);
       playHaptic('drop');
+      overlayStore.setState({ placedItem });
       void applyUndoableChange(
-        { savedItems: [moveItem(item, destination)] },
+        { savedItems: [placedItem] },
         { key: `change.${item.kind}.moved` }
       );
       return true;
@@ -104,6 +116,7 @@ export function useItemActions(): ItemActions {
     }
 
     return {
+      saveItem,
       dropMarker,
       moveItemTo,
       moveItemToCrosshair,

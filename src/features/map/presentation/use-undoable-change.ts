@@ -13,7 +13,8 @@ type ApplyUndoableChange = (
 
 /** Applies a change, with progress if it is long, and then offers Undo. */
 export function useUndoableChange(): ApplyUndoableChange {
-  const { applyChange } = useMapServices().itemStore.getState();
+  const { itemStore, overlayStore } = useMapServices();
+  const { applyChange } = itemStore.getState();
   const { runWithProgress, showSnackbar } = useNotifications();
 
   return useCallback(
@@ -23,12 +24,13 @@ export function useUndoableChange(): ApplyUndoableChange {
           applyChange(nextChange, onProgress)
         );
 
-      const reverseChange = await applyWithProgress(change);
+      const undoChange = await applyWithProgress(change);
+      overlayStore.setState({ undoChange });
       showSnackbar(message, {
         labelKey: 'common.undo',
-        onPress: () => void applyWithProgress(reverseChange),
+        onPress: () => void applyWithProgress(undoChange),
       });
     },
-    [applyChange, runWithProgress, showSnackbar]
+    [applyChange, overlayStore, runWithProgress, showSnackbar]
   );
 }

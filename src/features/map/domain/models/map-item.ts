@@ -1,4 +1,8 @@
-import { type Bounds, getCircleBounds } from '@/core/geo/bounds';
+import {
+  type Bounds,
+  getCircleBounds,
+  getPointBounds,
+} from '@/core/geo/bounds';
 import type { LatLng } from '@/core/geo/lat-lng';
 
 import { convertRadiusToMeters, type Radius } from './radius';
@@ -39,9 +43,7 @@ export function getItemPosition(item: MapItem): LatLng {
 }
 
 export function getItemBounds(item: MapItem): Bounds {
-  if (item.kind === 'marker') {
-    return { south: item.lat, west: item.lng, north: item.lat, east: item.lng };
-  }
+  if (item.kind === 'marker') return getPointBounds(item);
   return getCircleBounds(getItemPosition(item), convertRadiusToMeters(item));
 }
 

@@ -81,6 +81,7 @@ const useStyles = createStyles(({ spacing, typography, sizes }) => ({
   value: { flexGrow: 1, flexBasis: sizes.badgeLarge },
   input: {
     width: '100%',
+    fontVariant: ['tabular-nums'],
     fontFamily: typography.pageTitle.fontFamily,
     fontSize: typography.pageTitle.fontSize,
     letterSpacing: typography.pageTitle.letterSpacing,

@@ -2,7 +2,8 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { LatLng } from '@/core/geo/lat-lng';
 
-import type { Circle } from '../../domain/models/map-item';
+import type { ItemChange } from '../../domain/models/item-change';
+import type { Circle, MapItem } from '../../domain/models/map-item';
 
 /** What shows above the saved items. None of it is stored. */
 export interface OverlayState {
@@ -13,6 +14,10 @@ export interface OverlayState {
   readonly highlightedOutline?: readonly LatLng[];
   readonly liftedMarkerId?: string;
   readonly omittedCircleCount: number;
+  /** The item that was last placed, which a pulse marks. */
+  readonly placedItem?: MapItem;
+  /** The change that the snackbar's Undo applies. */
+  readonly undoChange?: ItemChange;
   /** The item whose delete confirmation is open. */
   readonly deletingId?: string;
   /** The last circle that moved away from its rings, and their centre. */

@@ -13,6 +13,7 @@ import { SheetList } from './_sheet-list';
 import { type PanelProps, useSheetPresence } from './_use-sheet-presence';
 import { useSheetStyles } from './_use-sheet-styles';
 
+const DRAG_START_RANGE: [number, number] = [-8, 8];
 const ESTIMATED_HEIGHT = 360;
 const MAX_COLLAPSED_FRACTION = 0.68;
 
@@ -54,6 +55,9 @@ export function BottomPanel<Row>(props: PanelProps<Row>): ReactNode {
         snapPoints={snapPoints}
         enableDynamicSizing={false}
         enablePanDownToClose
+        // A sideways drag belongs to the circle switcher.
+        activeOffsetY={DRAG_START_RANGE}
+        failOffsetX={DRAG_START_RANGE}
         handleComponent={null}
         backgroundComponent={SheetBackground}
         // The default makes the whole sheet one screen reader element.

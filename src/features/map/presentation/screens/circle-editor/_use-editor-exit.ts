@@ -26,7 +26,7 @@ interface EditorExit {
 export function useEditorExit(subject: EditorSubject): EditorExit {
   const { itemStore, viewportStore } = useMapServices();
   const { requestConfirmation } = useNotifications();
-  const { recordRingCenter } = useItemActions();
+  const { saveItem, recordRingCenter } = useItemActions();
   const exitTargetRef = useRef<CameraTarget>(() => subject.openingCamera);
 
   useEffect(
@@ -35,7 +35,7 @@ export function useEditorExit(subject: EditorSubject): EditorExit {
   );
 
   function saveCircle(draftCircle: Circle): void {
-    const { items, applyChange } = itemStore.getState();
+    const { items } = itemStore.getState();
     const isMoved = !isSamePosition(
       getItemPosition(draftCircle),
       getItemPosition(subject.circle)
@@ -53,7 +53,7 @@ export function useEditorExit(subject: EditorSubject): EditorExit {
     if (isMoved && subject.mode === 'edit') recordRingCenter(subject.circle);
 
     playHaptic('confirm');
-    void applyChange({ savedItems: [circle] });
+    saveItem(circle);
     exitTargetRef.current = createItemTarget(
       circle,
       subject.openingCamera.zoom

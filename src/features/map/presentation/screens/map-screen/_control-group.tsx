@@ -15,7 +15,6 @@ interface MapControl {
   readonly onPress: () => void;
   readonly isActive?: boolean;
   readonly isBusy?: boolean;
-  readonly isDisabled?: boolean;
 }
 
 /** A column of icon buttons on one translucent surface. */
@@ -29,30 +28,28 @@ export function ControlGroup({
 
   return (
     <OverlaySurface cornerRadius={radii.control} style={styles.group}>
-      {controls.map(
-        ({ icon, label, onPress, isActive, isBusy, isDisabled }, index) => (
-          <View key={label}>
-            {index > 0 && <View style={styles.separator} />}
-            <Touchable
-              aria-label={label}
-              aria-busy={isBusy}
-              disabled={isDisabled}
-              onPress={onPress}
-              style={styles.button}
-            >
-              {isBusy ? (
-                <Spinner />
-              ) : (
-                <Icon
-                  icon={icon}
-                  size="iconLarge"
-                  color={isActive ? 'primary' : 'text'}
-                />
-              )}
-            </Touchable>
-          </View>
-        )
-      )}
+      {controls.map(({ icon, label, onPress, isActive, isBusy }, index) => (
+        <View key={label}>
+          {index > 0 && <View style={styles.separator} />}
+          <Touchable
+            aria-label={label}
+            aria-busy={isBusy}
+
+            onPress={onPress}
+            style={styles.button}
+          >
+            {isBusy ? (
+              <Spinner />
+            ) : (
+              <Icon
+                icon={icon}
+                size="iconLarge"
+                color={isActive ? 'primary' : 'text'}
+              />
+            )}
+          </Touchable>
+        </View>
+      ))}
     </OverlaySurface>
   );
 }

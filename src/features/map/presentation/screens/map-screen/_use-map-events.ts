@@ -1,5 +1,6 @@
 import { useMemo } from 'react';
 
+import { isPointBounds } from '@/core/geo/bounds';
 import { playHaptic } from '@/core/haptics/play-haptic';
 
 import { createBoundsTarget } from '../../../domain/camera-targets';
@@ -69,10 +70,9 @@ export function useMapEvents(): MapEvents {
 
       onClusterPress({ bounds }) {
         const { viewport, requestCamera } = viewportStore.getState();
-        const isOneSpot =
-          bounds.south === bounds.north && bounds.west === bounds.east;
+
         playHaptic('select');
-        if (isOneSpot || viewport?.camera.zoom === MAX_ZOOM) {
+        if (isPointBounds(bounds) || viewport?.camera.zoom === MAX_ZOOM) {
           openItemsInBounds(bounds);
           return;
         }

@@ -15,6 +15,7 @@ import { BottomControls } from './_bottom-controls';
 import { CircleHandles } from './_circle-handles';
 import { Crosshair } from './_crosshair';
 import { MapLayer } from './_map-layer';
+import { PlacementPulse } from './_placement-pulse';
 import { TopControls } from './_top-controls';
 
 /** The map and its controls. `children` is the open sheet, if any. */
@@ -52,6 +53,7 @@ export function MapScreen({
           <Crosshair />
         </View>
       )}
+      <PlacementPulse />
       <CircleHandles isInteractive={isFocused} />
       {isFocused && (
         <View style={[styles.overlay, layout.padding]}>

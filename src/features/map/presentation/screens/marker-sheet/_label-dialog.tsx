@@ -9,7 +9,7 @@ import { createStyles } from '@/core/theme/create-styles';
 import { updateItem } from '../../../domain/models/item-factory';
 import { type Marker, normalizeLabel } from '../../../domain/models/map-item';
 import { LabelInput } from '../../components/label-input';
-import { useItemState } from '../../map-context';
+import { useItemActions } from '../../use-item-actions';
 
 interface LabelDialogProps {
   readonly marker: Marker;
@@ -19,12 +19,12 @@ interface LabelDialogProps {
 export function LabelDialog({ marker, onClose }: LabelDialogProps): ReactNode {
   const t = useTranslate();
   const styles = useStyles();
-  const applyChange = useItemState((state) => state.applyChange);
+  const { saveItem } = useItemActions();
   const [text, setText] = useState(marker.label ?? '');
   const label = normalizeLabel(text);
 
   function saveLabel(): void {
-    void applyChange({ savedItems: [updateItem(marker, { label })] });
+    saveItem(updateItem(marker, { label }));
     onClose();
   }
 

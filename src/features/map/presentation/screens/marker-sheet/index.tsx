@@ -30,8 +30,8 @@ export function MarkerSheet(): ReactNode {
   const t = useTranslate();
   const styles = useStyles();
   const items = useItemState((state) => state.items);
-  const applyChange = useItemState((state) => state.applyChange);
-  const { confirmAndDelete } = useItemActions();
+
+  const { saveItem, confirmAndDelete } = useItemActions();
   const { item: marker, cameraTarget } = useSheetItem();
   if (marker?.kind !== 'marker') return <Redirect href="/" />;
 
@@ -77,9 +77,7 @@ export function MarkerSheet(): ReactNode {
       <Card style={styles.swatches}>
         <SwatchPicker
           value={marker.color}
-          onChange={(color) =>
-            void applyChange({ savedItems: [updateItem(marker, { color })] })
-          }
+          onChange={(color) => saveItem(updateItem(marker, { color }))}
         />
       </Card>
       <View style={styles.buttons}>

@@ -1,5 +1,6 @@
-import { type ReactNode, useRef } from 'react';
+import { type ReactNode, useEffect, useEffectEvent, useRef } from 'react';
 import { type GestureResponderEvent, View } from 'react-native';
+import Animated, { ZoomIn } from 'react-native-reanimated';
 
 import type { Point } from '@/core/geo/mercator';
 import { playHaptic } from '@/core/haptics/play-haptic';
@@ -26,12 +27,22 @@ export function Handle({
   onDragEnd,
 }: HandleProps): ReactNode {
   const styles = useStyles();
-  const { sizes } = useTheme();
+  const { sizes, durations } = useTheme();
   const dragRef = useRef({
     handleStart: point,
     touchStart: point,
     hasMoved: false,
   });
+
+  function endDrag(isCompleted: boolean): void {
+    if (!dragRef.current.hasMoved) return;
+    dragRef.current.hasMoved = false;
+    onDragEnd(isCompleted);
+  }
+
+  // A pinch unmounts the handle in mid-drag, and it then gets no release.
+  const cancelDrag = useEffectEvent(() => endDrag(false));
+  useEffect(() => () => cancelDrag(), []);
 
   function startDrag({ nativeEvent }: GestureResponderEvent): void {
     playHaptic('lift');
@@ -61,8 +72,8 @@ export function Handle({
       onResponderTerminationRequest={() => false}
       onResponderGrant={startDrag}
       onResponderMove={continueDrag}
-      onResponderRelease={() => onDragEnd(true)}
-      onResponderTerminate={() => onDragEnd(false)}
+      onResponderRelease={() => endDrag(true)}
+      onResponderTerminate={() => endDrag(false)}
       style={[
         styles.target,
         {
@@ -71,7 +82,8 @@ export function Handle({
         },
       ]}
     >
-      <View
+      <Animated.View
+        entering={ZoomIn.duration(durations.fade)}
         style={[
           styles.knob,
           kind === 'center'

@@ -14,7 +14,7 @@ interface RadiusLineProps {
   readonly label: string;
 }
 
-/** The label stays this many dp from the edge at most, where the eye is. */
+/** The label is at most this many dp from the edge handle. */
 const MAX_LABEL_DISTANCE = 72;
 
 export function RadiusLine({
@@ -50,6 +50,7 @@ export function RadiusLine({
             variant="captionStrong"
             color="onInverseSurface"
             allowFontScaling={false}
+            style={styles.text}
           >
             {label}
           </AppText>
@@ -61,6 +62,7 @@ export function RadiusLine({
 
 const useStyles = createStyles(({ colors, radii, sizes, spacing }) => ({
   layer: { ...StyleSheet.absoluteFill, pointerEvents: 'none' },
+  text: { fontVariant: ['tabular-nums'] },
   labelFrame: { position: 'absolute', width: sizes.menu, alignItems: 'center' },
   label: {
     paddingHorizontal: spacing.sm + spacing.xxs,
