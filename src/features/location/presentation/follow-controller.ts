@@ -88,9 +88,11 @@ export function createFollowController({
   function updateWatch(): void {
     const { status, items } = itemStore.getState();
     const { permission, hasPermission } = locationStore.getState();
+    const entitlement = entitlementStore.getState();
     const shouldFollow =
       status === 'ready' &&
-      !isFreeUser(entitlementStore.getState()) &&
+      entitlement.status === 'ready' &&
+      !isFreeUser(entitlement) &&
       items.getFollowingCircles().length > 0;
 
     if (!shouldFollow || !hasPermission) {
