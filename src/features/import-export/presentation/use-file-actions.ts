@@ -19,6 +19,7 @@ import { useMapServices } from '@/features/map/presentation/map-context';
 
 import { createInsideRequest } from '../domain/export/export-requests';
 import { writeExportFiles } from '../domain/export/write-export-files';
+import type { ExportFile } from '../domain/file-access';
 import { createGeoLink } from '../domain/geo-link';
 import { useImportExportServices } from './import-export-context';
 
@@ -38,6 +39,9 @@ export function useFileActions(): FileActions {
 
   return useMemo(() => {
     const { runWithProgress, showSnackbar } = core.notificationStore.getState();
+    const reportShareFailure = (): void =>
+      showSnackbar({ key: 'export.shareFailed' });
+
     return {
       startImport() {
         void importStore
@@ -47,25 +51,27 @@ export function useFileActions(): FileActions {
       },
 
       exportMarkersInside(circle) {
-        // The share sheet opens inside the task: iOS cannot present it from a
-        // progress dialog that is closing.
         runWithProgress('export.progress', async (onProgress) => {
           const { items } = itemStore.getState();
           const request = await createInsideRequest(circle, items);
-          const files = await writeExportFiles(fileAccess, request, {
-            onProgress,
-          });
-          for (const file of files) await file.share();
-        }).catch(() => showSnackbar({ key: 'export.failed' }));
+          return writeExportFiles(fileAccess, request, { onProgress });
+        }).then(
+          (files) => shareFiles(files).catch(reportShareFailure),
+          () => showSnackbar({ key: 'export.failed' })
+        );
       },
 
       shareItem(item) {
         fileAccess
           .shareText(formatSharedText(item, core))
-          .catch(() => showSnackbar({ key: 'export.shareFailed' }));
+          .catch(reportShareFailure);
       },
     };
   }, [core, fileAccess, importStore, itemStore]);
+}
+
+async function shareFiles(files: readonly ExportFile[]): Promise<void> {
+  for (const file of files) await file.share();
 }
 
 function formatSharedText(

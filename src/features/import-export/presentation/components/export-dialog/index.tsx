@@ -29,7 +29,7 @@ export function ExportDialog({
 }: ExportDialogProps): ReactNode {
   const t = useTranslate();
   const queries = useItemState((state) => state.items);
-  const { state, startExport, shareFile } = useExport(onClose);
+  const { state, errorKey, startExport, shareFile } = useExport(onClose);
   const items = useMemo(
     () => selectedItems ?? [...queries.getCircles(), ...queries.getMarkers()],
     [selectedItems, queries]
@@ -39,7 +39,6 @@ export function ExportDialog({
     [items]
   );
   const markerCount = items.length - circleCount;
-  const isChoosing = state.status === 'choosing' || state.status === 'failed';
   const title = t(
     state.status === 'writing' ? 'export.progress' : 'export.title'
   );
@@ -61,8 +60,8 @@ export function ExportDialog({
           ? t('export.empty')
           : formatItemCounts({ circleCount, markerCount }, t)}
       </AppText>
-      {state.status === 'failed' && <FieldError text={t('export.failed')} />}
-      {isChoosing && items.length > 0 && (
+      {errorKey && <FieldError text={t(errorKey)} />}
+      {state.status === 'choosing' && items.length > 0 && (
         <FormatList
           hasBackup={selectedItems === undefined}
           onSelect={(format) => void startExport(items, format)}
@@ -81,7 +80,7 @@ export function ExportDialog({
                 title={t('export.sharePart', { number: index + 1 })}
                 subtitle={file.name}
                 leading={<IconBadge icon={Share} />}
-                onPress={() => shareFile(file)}
+                onPress={() => void shareFile(file)}
               />
             ))}
           </DialogRows>
