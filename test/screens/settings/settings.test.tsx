@@ -15,7 +15,11 @@ import { SWATCH_COLORS } from '@/features/map/domain/models/swatch';
 
 const DELETE_ALL = 'Delete all circles and markers';
 
-jest.mock('expo-application', () => ({ nativeApplicationVersion: '3.2.1' }));
+jest.mock('expo-constants', () => ({
+  ...jest.requireActual('expo-constants'),
+  __esModule: true,
+  default: { expoConfig: { version: '3.2.1' } },
+}));
 
 async function renderSettings(options?: Parameters<typeof renderApp>[0]) {
   const app = await renderApp(options);

@@ -1,4 +1,4 @@
-import { nativeApplicationVersion } from 'expo-application';
+import Constants from 'expo-constants';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
@@ -10,7 +10,6 @@ import { SectionTitle } from '@/core/components/section-title';
 import { useTranslate } from '@/core/i18n/use-translate';
 import { SubscriptionCard } from '@/features/subscription/presentation/components/subscription-card';
 
-import appConfig from '../../../../../app.json';
 import { DeleteAllCard } from './_delete-all-card';
 import { DrawingCard } from './_drawing-card';
 
@@ -37,7 +36,7 @@ export function SettingsScreen(): ReactNode {
           title={t('settings.version')}
           trailing={
             <AppText color="textSecondary">
-              {nativeApplicationVersion ?? appConfig.expo.version}
+              {Constants.expoConfig?.version}
             </AppText>
           }
         />
