@@ -1,7 +1,7 @@
-import { Result } from 'neverthrow';
 import { z } from 'zod';
 
 import { MAX_LATITUDE, MAX_LONGITUDE } from '@/core/geo/lat-lng';
+import { parseJson } from '@/core/storage/parse-json';
 import { RADIUS_UNITS } from '@/features/map/domain/models/radius';
 import { SWATCH_COLORS } from '@/features/map/domain/models/swatch';
 import { clampZoom, MAP_STYLES } from '@/features/map/domain/models/viewport';
@@ -34,17 +34,13 @@ const settingsSchema = z
   })
   .partial();
 
-const parseJson = Result.fromThrowable((text: string): unknown =>
-  JSON.parse(text)
-);
-
 export function serializeSettings(settings: Partial<Settings>): string {
   return JSON.stringify({ version: FORMAT_VERSION, settings });
 }
 
 /** Validates each field by itself, so that a bad one loses no other. */
 export function parseSettings(text: string): SettingsReadResult {
-  const record = recordSchema.safeParse(parseJson(text).unwrapOr(null)).data;
+  const record = recordSchema.safeParse(parseJson(text)).data;
   if (record && record.version > FORMAT_VERSION) {
     return { status: 'newerVersion' };
   }

@@ -1,20 +1,11 @@
-import { fromThrowable } from 'neverthrow';
-
 import type { KeyValueStorage } from '@/core/storage/key-value-storage';
+import { parseJson } from '@/core/storage/parse-json';
 import { createWriteQueue } from '@/core/storage/write-queue';
 
-import {
-  type Entitlement,
-  entitlementSchema,
-  NO_ENTITLEMENT,
-} from '../domain/entitlement';
+import { entitlementSchema, NO_ENTITLEMENT } from '../domain/entitlement';
 import type { EntitlementCache } from '../domain/entitlement-cache';
 
 export const ENTITLEMENT_KEY = 'subscription/entitlement';
-
-const parseEntitlement = fromThrowable((text: string): Entitlement =>
-  entitlementSchema.parse(JSON.parse(text))
-);
 
 export function createStoredEntitlementCache(
   storage: KeyValueStorage
@@ -28,7 +19,7 @@ export function createStoredEntitlementCache(
         (text) => {
           isRead = true;
           if (text === null) return NO_ENTITLEMENT;
-          return parseEntitlement(text).unwrapOr(undefined);
+          return entitlementSchema.safeParse(parseJson(text)).data;
         },
         () => undefined
       ),

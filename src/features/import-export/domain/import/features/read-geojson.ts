@@ -2,6 +2,7 @@ import {
   createSubtask,
   type TaskOptions,
 } from '@/core/scheduling/time-slicing';
+import { parseJson } from '@/core/storage/parse-json';
 
 import {
   assertItemCount,
@@ -101,13 +102,5 @@ function assertDegrees(crs: unknown): void {
   const name = readText(crs.properties.name ?? crs.properties.code);
   if (name !== undefined && !CRS_PATTERN.test(name)) {
     throw new ImportError({ key: 'import.error.crs', params: { name } });
-  }
-}
-
-function parseJson(text: string): unknown {
-  try {
-    return JSON.parse(text);
-  } catch {
-    return undefined;
   }
 }
