@@ -1,14 +1,14 @@
 import { useCallback } from 'react';
 
+import { useAsyncValue } from '@/core/hooks/use-async-value';
 import {
   type CameraTarget,
   createBoundsTarget,
 } from '@/features/map/domain/camera-targets';
+import { findItemBounds } from '@/features/map/domain/find-item-bounds';
 import { useMapServices } from '@/features/map/presentation/map-context';
 
-import { findItemBounds } from '../../domain/find-item-bounds';
 import { findSelectedItems } from '../../domain/selected-items';
-import { useAsyncValue } from './_use-async-value';
 
 /** Frames the circles once: one that moves later leaves the camera alone. */
 export function useCameraTarget(

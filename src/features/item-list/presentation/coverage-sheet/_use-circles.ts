@@ -1,5 +1,6 @@
-import { useEffect, useState } from 'react';
+import { useCallback } from 'react';
 
+import { useAsyncValue } from '@/core/hooks/use-async-value';
 import type { Circle } from '@/features/map/domain/models/map-item';
 import { useItemState } from '@/features/map/presentation/map-context';
 
@@ -10,23 +11,19 @@ export function useCircles(
   ids: readonly string[]
 ): readonly Circle[] | undefined {
   const items = useItemState((state) => state.items);
-  const [circles, setCircles] = useState<readonly Circle[]>();
+  const findCircles = useCallback(
+    async () => (await findSelectedItems(items, ids)).circles,
+    [items, ids]
+  );
+  return useAsyncValue(findCircles, hasSameCircles);
+}
 
-  useEffect(() => {
-    let isCurrent = true;
-    void findSelectedItems(items, ids).then(({ circles: latest }) => {
-      if (!isCurrent) return;
-      setCircles((previous) =>
-        previous?.length === latest.length &&
-        previous.every((circle, index) => circle === latest[index])
-          ? previous
-          : latest
-      );
-    });
-    return () => {
-      isCurrent = false;
-    };
-  }, [items, ids]);
-
-  return circles;
+function hasSameCircles(
+  first: readonly Circle[],
+  second: readonly Circle[]
+): boolean {
+  return (
+    first.length === second.length &&
+    first.every((circle, index) => circle === second[index])
+  );
 }

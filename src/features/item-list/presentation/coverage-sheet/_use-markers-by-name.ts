@@ -1,11 +1,11 @@
 import { useCallback } from 'react';
 
+import { useAsyncValue } from '@/core/hooks/use-async-value';
 import { useTranslate } from '@/core/i18n/use-translate';
 import type { MapItem, Marker } from '@/features/map/domain/models/map-item';
 import { getItemTitle } from '@/features/map/presentation/item-text';
 
 import { buildSearchIndex } from '../../domain/listing/search-index';
-import { useAsyncValue } from './_use-async-value';
 
 /** Returns the previous list, at first an empty one, until it is sorted. */
 export function useMarkersByName(

@@ -6,6 +6,7 @@ import { CardSegment } from '@/core/components/card';
 import { IconBadge } from '@/core/components/icon-badge';
 import { SectionTitle } from '@/core/components/section-title';
 import { useCoreServices } from '@/core/context/core-context';
+import { useRowLimit } from '@/core/hooks/use-row-limit';
 import { formatCoordinates } from '@/features/map/domain/measurement-format';
 import {
   type Circle,
@@ -22,7 +23,6 @@ import {
 } from '@/features/map/presentation/map-context';
 
 import { useItemListState } from '../item-list-context';
-import { useRowLimit } from '../use-row-limit';
 import { CoverageProgress } from './_coverage-progress';
 import { CoverageSummary } from './_coverage-summary';
 import { UncoveredCard } from './_uncovered-card';

@@ -7,10 +7,10 @@ import { View } from 'react-native';
 import { useTranslate } from '@/core/i18n/use-translate';
 import { useNotifications } from '@/core/notifications/use-notifications';
 import { createStyles } from '@/core/theme/create-styles';
+import { findItemBounds } from '@/features/map/domain/find-item-bounds';
 import { useMapServices } from '@/features/map/presentation/map-context';
 import { returnToMap } from '@/features/map/presentation/map-navigation';
 
-import { findItemBounds } from '../../domain/find-item-bounds';
 import {
   getSectionItems,
   type ListSection,

@@ -12,6 +12,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CardSegment } from '@/core/components/card';
 import { SectionTitle } from '@/core/components/section-title';
 import type { LatLng } from '@/core/geo/lat-lng';
+import { useRowLimit } from '@/core/hooks/use-row-limit';
 import { useTranslate } from '@/core/i18n/use-translate';
 import { createStyles } from '@/core/theme/create-styles';
 import { useTheme } from '@/core/theme/theme';
@@ -21,7 +22,6 @@ import {
   type ListSection,
   type SectionRow,
 } from '../../domain/listing/list-rows';
-import { useRowLimit } from '../use-row-limit';
 import { SavedRow } from './_saved-row';
 import type { Selection } from './_use-selection';
 

@@ -1,9 +1,7 @@
 import { type Bounds, mergeBounds } from '@/core/geo/bounds';
 import { mapInSlices, type TaskOptions } from '@/core/scheduling/time-slicing';
-import {
-  getItemBounds,
-  type MapItem,
-} from '@/features/map/domain/models/map-item';
+
+import { getItemBounds, type MapItem } from './models/map-item';
 
 /** Returns a box around all of `items`, yielding to the UI. */
 export async function findItemBounds(
