@@ -1,5 +1,6 @@
 import { useCoreServices } from '@/core/context/core-context';
 import { playHaptic } from '@/core/haptics/play-haptic';
+import { findItemBounds } from '@/features/map/domain/find-item-bounds';
 import type { Radius } from '@/features/map/domain/models/radius';
 import { useMapServices } from '@/features/map/presentation/map-context';
 import { returnToMap } from '@/features/map/presentation/map-navigation';
@@ -25,7 +26,10 @@ export function useSaveImport(
           .applyChange({ deletedIds: items.map(({ id }) => id) }, onProgress)
       );
 
-    viewportStore.getState().fitItems(items);
+    const bounds = await runWithProgress('common.working', (onProgress) =>
+      findItemBounds(items, onProgress)
+    );
+    if (bounds) viewportStore.getState().fitBounds(bounds);
     returnToMap();
     playHaptic('confirm');
     showSnackbar(
