@@ -1,5 +1,4 @@
-import { mapInSlices } from '@/core/scheduling/time-slicing';
-import { createCircle } from '@/features/map/domain/models/item-factory';
+import { createCirclesAroundMarkers } from '@/features/map/domain/circles-around-markers';
 import type { MapItem } from '@/features/map/domain/models/map-item';
 import type { Radius } from '@/features/map/domain/models/radius';
 
@@ -12,20 +11,13 @@ export async function addCirclesAroundMarkers(
   radius: Radius,
   context: ImportContext
 ): Promise<MapItem[]> {
-  const getNextId = createIdSequence(context.generateId);
-  const firstZIndex = context.savedItems.getNextZIndex() + items.length;
-  const circles = await mapInSlices(
+  const circles = await createCirclesAroundMarkers(
     items.filter((item) => item.kind === 'marker'),
-    (marker, index) =>
-      createCircle({
-        id: getNextId(),
-        position: marker,
-        label: marker.label,
-        color: marker.color,
-        createdAt: marker.createdAt,
-        radius,
-        zIndex: firstZIndex + index,
-      })
+    {
+      radius,
+      firstZIndex: context.savedItems.getNextZIndex() + items.length,
+      generateId: createIdSequence(context.generateId),
+    }
   );
   return items.concat(circles);
 }

@@ -7,6 +7,7 @@ import {
   createSubtask,
   type TaskOptions,
 } from '@/core/scheduling/time-slicing';
+import { createCirclesAroundMarkers } from '@/features/map/domain/circles-around-markers';
 import type { ItemChange } from '@/features/map/domain/models/item-change';
 import type { Radius } from '@/features/map/domain/models/radius';
 import type { SwatchColor } from '@/features/map/domain/models/swatch';
@@ -15,7 +16,6 @@ import { useMapServices } from '@/features/map/presentation/map-context';
 import { useUndoableChange } from '@/features/map/presentation/use-undoable-change';
 
 import {
-  createCirclesChange,
   createRadiusChange,
   createRecolorChange,
 } from '../../domain/bulk-edits';
@@ -96,8 +96,13 @@ export function useSelectionActions(selection: Selection): SelectionActions {
       const options = { radius, firstZIndex, generateId };
       selection.end();
       await applyEdit(
-        ({ markers }, onProgress) =>
-          createCirclesChange(markers, options, onProgress),
+        async ({ markers }, onProgress) => ({
+          savedItems: await createCirclesAroundMarkers(
+            markers,
+            options,
+            onProgress
+          ),
+        }),
         {
           key: 'selection.circlesDrawn',
           params: getCircleParams(selection.markerCount),
