@@ -1,10 +1,6 @@
-import {
-  type Arc,
-  getDotProduct,
-  getEdgePoint,
-  subtractVectors,
-  type Vector,
-} from './cap';
+import { getDotProduct, subtractVectors, type Vector } from '@/core/geo/vector';
+
+import { type Arc, getEdgePoint } from './cap';
 
 /**
  * Returns the signed area in steradians that `arc` sweeps as seen from `apex`.

@@ -1,10 +1,6 @@
-import {
-  type Arc,
-  type Cap,
-  FULL_TURN,
-  getEdgePoint,
-  type Vector,
-} from './cap';
+import type { Vector } from '@/core/geo/vector';
+
+import { type Arc, type Cap, FULL_TURN, getEdgePoint } from './cap';
 import {
   type CapNode,
   getChildren,

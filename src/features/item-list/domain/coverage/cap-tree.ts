@@ -1,4 +1,6 @@
-import { type Cap, getSquaredDistance, type Vector } from './cap';
+import { getSquaredDistance, type Vector } from '@/core/geo/vector';
+
+import type { Cap } from './cap';
 
 const LEAF_SIZE = 6;
 

@@ -1,13 +1,8 @@
 import type { LatLng } from '@/core/geo/lat-lng';
 import { EARTH_RADIUS_METERS, RADIANS_PER_DEGREE } from '@/core/geo/sphere';
+import { getUnitVector, type Vector } from '@/core/geo/vector';
 
 export const FULL_TURN = 2 * Math.PI;
-
-export interface Vector {
-  readonly x: number;
-  readonly y: number;
-  readonly z: number;
-}
 
 /** A circle on the unit sphere, smaller than a hemisphere, around its vector. */
 export interface Cap extends Vector {
@@ -25,23 +20,6 @@ export interface Arc {
   readonly cap: Cap;
   readonly start: number;
   readonly end: number;
-}
-
-export function getUnitVector({ lat, lng }: LatLng): Vector {
-  const parallelRadius = Math.cos(lat * RADIANS_PER_DEGREE);
-  return {
-    x: parallelRadius * Math.cos(lng * RADIANS_PER_DEGREE),
-    y: parallelRadius * Math.sin(lng * RADIANS_PER_DEGREE),
-    z: Math.sin(lat * RADIANS_PER_DEGREE),
-  };
-}
-
-/** The inverse of {@link getUnitVector}, for a vector of any length. */
-export function getPosition({ x, y, z }: Vector): LatLng {
-  return {
-    lat: Math.atan2(z, Math.hypot(x, y)) / RADIANS_PER_DEGREE,
-    lng: Math.atan2(y, x) / RADIANS_PER_DEGREE,
-  };
 }
 
 export function createCap(center: LatLng, radiusMeters: number): Cap {
@@ -70,23 +48,4 @@ export function getEdgePoint(cap: Cap, angle: number): Vector {
     y: height * cap.y + eastOffset * east.y + northOffset * north.y,
     z: height * cap.z + northOffset * north.z,
   };
-}
-
-export function subtractVectors(first: Vector, second: Vector): Vector {
-  return {
-    x: first.x - second.x,
-    y: first.y - second.y,
-    z: first.z - second.z,
-  };
-}
-
-export function getDotProduct(first: Vector, second: Vector): number {
-  return first.x * second.x + first.y * second.y + first.z * second.z;
-}
-
-export function getSquaredDistance(first: Vector, second: Vector): number {
-  const x = first.x - second.x;
-  const y = first.y - second.y;
-  const z = first.z - second.z;
-  return x * x + y * y + z * z;
 }

@@ -1,5 +1,6 @@
 import type { LatLng } from '@/core/geo/lat-lng';
 import { EARTH_RADIUS_METERS } from '@/core/geo/sphere';
+import { getUnitVector } from '@/core/geo/vector';
 import {
   createSubtask,
   forEachInSlices,
@@ -12,7 +13,7 @@ import {
 } from '@/features/map/domain/models/map-item';
 import { convertRadiusToMeters } from '@/features/map/domain/models/radius';
 
-import { type Cap, createCap, getUnitVector } from './cap';
+import { type Cap, createCap } from './cap';
 import { type CapNode, createCapNode, isPointCovered } from './cap-tree';
 import { getConvexOutline } from './convex-outline';
 import { measureRegion } from './measure-region';

@@ -1,7 +1,8 @@
 import type { LatLng } from '@/core/geo/lat-lng';
 import { getBearingDegrees, RADIANS_PER_DEGREE } from '@/core/geo/sphere';
+import { getPosition, type Vector } from '@/core/geo/vector';
 
-import { type Arc, getEdgePoint, getPosition, type Vector } from './cap';
+import { type Arc, getEdgePoint } from './cap';
 
 const MAX_STEP_RADIANS = 2 * RADIANS_PER_DEGREE;
 /** Shared among the arcs, so that a lens of two short arcs is still curved. */

@@ -1,9 +1,10 @@
 import {
-  type Cap,
   getDotProduct,
   getSquaredDistance,
   subtractVectors,
-} from './cap';
+} from '@/core/geo/vector';
+
+import type { Cap } from './cap';
 
 /**
  * Returns half the angle of `cap`'s edge that lies inside `other`: 0 for none

@@ -1,5 +1,11 @@
 import type { LatLng } from '@/core/geo/lat-lng';
-import { getDistanceMeters, RADIANS_PER_DEGREE } from '@/core/geo/sphere';
+import { getDistanceMeters } from '@/core/geo/sphere';
+import {
+  getDotProduct,
+  getPosition,
+  getUnitVector,
+  subtractVectors,
+} from '@/core/geo/vector';
 
 const RADIUS_TOLERANCE = 0.01;
 /**
@@ -7,8 +13,6 @@ const RADIUS_TOLERANCE = 0.01;
  * this admits a regular polygon from 12 sides.
  */
 const MAX_EDGE_RATIO = 0.55;
-
-type Vector = readonly [number, number, number];
 
 export interface FittedCircle {
   readonly center: LatLng;
@@ -46,27 +50,17 @@ export function getMeanDistance(
  * Newell's method finds that normal however the vertices are spaced.
  */
 export function findRingCenter(ring: readonly LatLng[]): LatLng {
-  const vectors = ring.map(convertToVector);
-  const [originX, originY, originZ] = vectors[0] ?? [1, 0, 0];
+  const vectors = ring.map(getUnitVector);
+  const origin = vectors[0] ?? { x: 1, y: 0, z: 0 };
   let [x, y, z] = [0, 0, 0];
-  let previous: Vector = [0, 0, 0];
+  let previous = { x: 0, y: 0, z: 0 };
   for (const vector of vectors) {
-    const [a, b, c] = previous;
-    previous = [vector[0] - originX, vector[1] - originY, vector[2] - originZ];
-    x += b * previous[2] - c * previous[1];
-    y += c * previous[0] - a * previous[2];
-    z += a * previous[1] - b * previous[0];
+    const offset = subtractVectors(vector, origin);
+    x += previous.y * offset.z - previous.z * offset.y;
+    y += previous.z * offset.x - previous.x * offset.z;
+    z += previous.x * offset.y - previous.y * offset.x;
+    previous = offset;
   }
-  const sign = x * originX + y * originY + z * originZ < 0 ? -1 : 1;
-  return {
-    lat: Math.atan2(sign * z, Math.hypot(x, y)) / RADIANS_PER_DEGREE,
-    lng: Math.atan2(sign * y, sign * x) / RADIANS_PER_DEGREE,
-  };
-}
-
-function convertToVector(position: LatLng): Vector {
-  const lat = position.lat * RADIANS_PER_DEGREE;
-  const lng = position.lng * RADIANS_PER_DEGREE;
-  const cosine = Math.cos(lat);
-  return [cosine * Math.cos(lng), cosine * Math.sin(lng), Math.sin(lat)];
+  const sign = getDotProduct({ x, y, z }, origin) < 0 ? -1 : 1;
+  return getPosition({ x: sign * x, y: sign * y, z: sign * z });
 }
