@@ -1,5 +1,4 @@
-import { getDistanceMeters } from '@/core/geo/sphere';
-import { mapInSlices } from '@/core/scheduling/time-slicing';
+import { findNearestMarkers } from '@/features/map/domain/circle-contents';
 import type { ItemQueries } from '@/features/map/domain/item-queries';
 import {
   type Circle,
@@ -30,11 +29,11 @@ export async function createInsideRequest(
   queries: ItemQueries
 ): Promise<ExportRequest> {
   const center = getItemPosition(circle);
-  const entries = await mapInSlices(
-    queries.findMarkersWithin(center, convertRadiusToMeters(circle)),
-    (marker) => ({ marker, meters: getDistanceMeters(center, marker) })
+  const markers = queries.findMarkersWithin(
+    center,
+    convertRadiusToMeters(circle)
   );
-  entries.sort((first, second) => first.meters - second.meters);
+  const entries = await findNearestMarkers(markers, center, markers.length);
   return {
     items: entries.map(({ marker }) => marker),
     writer: createDistanceWriter(circle),
