@@ -2,6 +2,8 @@ import { Decimal } from 'decimal.js';
 
 import type { MapItem } from '@/features/map/domain/models/map-item';
 
+export const FILL_OPACITY = 0.16;
+
 /** A file is `header`, its items joined by `separator`, and `footer`. */
 export interface FileWriter {
   readonly extension: string;

@@ -6,9 +6,12 @@ import {
 import { convertRadiusToMeters } from '@/features/map/domain/models/radius';
 
 import { getCircleRings } from './circle-rings';
-import { type FileWriter, formatMeters, getRestoreFields } from './file-writer';
-
-const FILL_OPACITY = 0.16;
+import {
+  type FileWriter,
+  FILL_OPACITY,
+  formatMeters,
+  getRestoreFields,
+} from './file-writer';
 
 /** Writes each circle as a Point with its radius. */
 export const BACKUP_WRITER: FileWriter = {

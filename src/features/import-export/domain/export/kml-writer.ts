@@ -14,12 +14,15 @@ import {
 import { getCircleRings, type Vertex } from './circle-rings';
 import {
   type FileWriter,
+  FILL_OPACITY,
   formatPlainNumber,
   getRestoreFields,
 } from './file-writer';
 import { writeNameElement, XML_DECLARATION } from './xml-text';
 
-const FILL_ALPHA = '29';
+const FILL_ALPHA = Math.round(FILL_OPACITY * 255)
+  .toString(16)
+  .padStart(2, '0');
 
 export const KML_WRITER: FileWriter = {
   extension: 'kml',
