@@ -5,6 +5,7 @@ import { FieldError } from '@/core/components/field-error';
 import { Page } from '@/core/components/page';
 import { ProgressBar } from '@/core/components/progress-bar';
 import { useCoreServices } from '@/core/context/core-context';
+import { getDefaultRadius } from '@/features/map/domain/models/default-radius';
 import { parseRadius } from '@/features/map/domain/models/radius';
 import { formatItemCounts } from '@/features/map/presentation/item-text';
 import { useSettings } from '@/features/settings/presentation/settings-context';
@@ -33,7 +34,7 @@ export function PreviewPage({
   const defaultUnit = useSettings((settings) => settings.defaultUnit);
   const [form, setForm] = useState<RadiusForm>({
     isEnabled: false,
-    text: defaultUnit === 'ft' ? '1000' : '1',
+    text: getDefaultRadius(defaultUnit).radiusValue,
     unit: defaultUnit,
   });
 

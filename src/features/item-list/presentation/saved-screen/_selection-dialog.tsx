@@ -4,6 +4,7 @@ import { AppDialog } from '@/core/components/app-dialog';
 import { AppText } from '@/core/components/app-text';
 import { Button } from '@/core/components/button';
 import { useTranslate } from '@/core/i18n/use-translate';
+import { getDefaultRadius } from '@/features/map/domain/models/default-radius';
 import { SwatchPicker } from '@/features/map/presentation/components/swatch-picker';
 import { formatItemCounts } from '@/features/map/presentation/item-text';
 import { useItemState } from '@/features/map/presentation/map-context';
@@ -14,8 +15,6 @@ import type { Selection } from './_use-selection';
 import { useSelectionActions } from './_use-selection-actions';
 
 export type SelectionDialogName = 'recolor' | 'setRadius' | 'drawCircles';
-
-const INITIAL_RADIUS_BY_UNIT = { mi: '1', km: '1', ft: '1000' } as const;
 
 interface SelectionDialogProps {
   readonly name: SelectionDialogName;
@@ -31,7 +30,7 @@ export function SelectionDialog({
   const t = useTranslate();
   const actions = useSelectionActions(selection);
   const unit = useSettings((settings) => settings.defaultUnit);
-  const defaultRadius = { radiusValue: INITIAL_RADIUS_BY_UNIT[unit], unit };
+  const defaultRadius = getDefaultRadius(unit);
   const [firstCircleId = ''] = selection.ids?.circle ?? [];
   const firstItem = useItemState((state) => state.items.getItem(firstCircleId));
 
