@@ -1,16 +1,11 @@
-import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
 
-import { AppDialog } from '@/core/components/app-dialog';
-import { Button } from '@/core/components/button';
-import { Icon } from '@/core/components/icon';
-import { ListRow } from '@/core/components/list-row';
+import { ChoiceDialog } from '@/core/components/choice-dialog';
 import type { Translate } from '@/core/i18n/translate';
 import { useTranslate } from '@/core/i18n/use-translate';
 
 import { getSampleCell } from '../../domain/import/table/choose-column';
 import type { Table } from '../../domain/import/table/table';
-import { DialogRows } from '../components/dialog-rows';
 
 const MAX_CELL_LENGTH = 60;
 
@@ -25,48 +20,27 @@ interface ColumnDialogProps {
 
 /** Lists a table's columns, each with its first value. */
 export function ColumnDialog({
-  title,
   table,
-  value,
   isOptional,
-  onSelect,
-  onClose,
+  ...dialogProps
 }: ColumnDialogProps): ReactNode {
   const t = useTranslate();
   const indexes = Array.from(
     { length: table.columnCount },
     (_, index) => index
   );
-
-  return (
-    <AppDialog
-      title={title}
-      onDismiss={onClose}
-      actions={
-        <Button tone="neutral" label={t('common.cancel')} onPress={onClose} />
-      }
-    >
-      <DialogRows role="radiogroup" aria-label={title}>
-        {(isOptional ? [undefined, ...indexes] : indexes).map((index) => (
-          <ListRow
-            key={String(index)}
-            role="radio"
-            aria-checked={index === value}
-            title={getColumnName(table, index, t)}
-            subtitle={
-              index === undefined
-                ? undefined
-                : getSampleCell(table, index)?.slice(0, MAX_CELL_LENGTH)
-            }
-            trailing={
-              index === value ? <Icon icon={Check} color="primary" /> : null
-            }
-            onPress={() => onSelect(index)}
-          />
-        ))}
-      </DialogRows>
-    </AppDialog>
+  const choices = (isOptional ? [undefined, ...indexes] : indexes).map(
+    (index) => ({
+      value: index,
+      title: getColumnName(table, index, t),
+      subtitle:
+        index === undefined
+          ? undefined
+          : getSampleCell(table, index)?.slice(0, MAX_CELL_LENGTH),
+    })
   );
+
+  return <ChoiceDialog choices={choices} {...dialogProps} />;
 }
 
 export function getColumnName(

@@ -89,10 +89,9 @@ export function ColumnsCard({
           value={choices.columns[openRole]}
           isOptional={!isRequired(openRole)}
           onClose={() => setOpenRole(undefined)}
-          onSelect={(index) => {
-            setOpenRole(undefined);
-            onChange(chooseColumn(table, choices, openRole, index));
-          }}
+          onSelect={(index) =>
+            onChange(chooseColumn(table, choices, openRole, index))
+          }
         />
       )}
     </>

@@ -1,5 +1,6 @@
 import { memo, type ReactNode } from 'react';
 
+import { CheckMark } from '@/core/components/check-mark';
 import { useCoreServices } from '@/core/context/core-context';
 import type { LatLng } from '@/core/geo/lat-lng';
 import { getDistanceMeters } from '@/core/geo/sphere';
@@ -16,8 +17,6 @@ import {
 import { ItemRow } from '@/features/map/presentation/components/item-row';
 import { useItemState } from '@/features/map/presentation/map-context';
 import { useSettings } from '@/features/settings/presentation/settings-context';
-
-import { CheckMark } from './_check-mark';
 
 interface SavedRowProps {
   readonly item: MapItem;

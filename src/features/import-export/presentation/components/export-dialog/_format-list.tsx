@@ -5,12 +5,12 @@ import Navigation from 'lucide-react-native/icons/navigation';
 import Sheet from 'lucide-react-native/icons/sheet';
 import type { ReactNode } from 'react';
 
+import { DialogRows } from '@/core/components/dialog-rows';
 import { IconBadge } from '@/core/components/icon-badge';
 import { ListRow } from '@/core/components/list-row';
 import { useTranslate } from '@/core/i18n/use-translate';
 
 import type { ExportFormat } from '../../../domain/export/export-formats';
-import { DialogRows } from '../dialog-rows';
 
 const OPTIONS = [
   { format: 'backup', icon: Archive },

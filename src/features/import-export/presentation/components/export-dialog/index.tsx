@@ -4,6 +4,7 @@ import { type ReactNode, useMemo } from 'react';
 import { AppDialog } from '@/core/components/app-dialog';
 import { AppText } from '@/core/components/app-text';
 import { Button } from '@/core/components/button';
+import { DialogRows } from '@/core/components/dialog-rows';
 import { FieldError } from '@/core/components/field-error';
 import { IconBadge } from '@/core/components/icon-badge';
 import { ListRow } from '@/core/components/list-row';
@@ -13,7 +14,6 @@ import type { MapItem } from '@/features/map/domain/models/map-item';
 import { formatItemCounts } from '@/features/map/presentation/item-text';
 import { useItemState } from '@/features/map/presentation/map-context';
 
-import { DialogRows } from '../dialog-rows';
 import { FormatList } from './_format-list';
 import { useExport } from './_use-export';
 

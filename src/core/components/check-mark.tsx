@@ -2,8 +2,9 @@ import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Icon } from '@/core/components/icon';
 import { createStyles } from '@/core/theme/create-styles';
+
+import { Icon } from './icon';
 
 /** Decorative: the row around it carries `aria-checked`. */
 export function CheckMark({
