@@ -60,10 +60,13 @@ export class InProcessServer implements ApiClient {
     const fault = this.faults.get(path);
     if (fault === 'stalled') return new Promise(() => undefined);
     if (fault === 'unreachable') return err({});
-    return readResponse(fault ?? this.respond(path, body), responseSchema);
+    return readResponse(
+      fault ?? this.createResponse(path, body),
+      responseSchema
+    );
   };
 
-  private respond(path: string, body: unknown): Response {
+  private createResponse(path: string, body: unknown): Response {
     const { email, code, purchaseToken } = bodySchema.parse(body);
     switch (path) {
       case '/plans':

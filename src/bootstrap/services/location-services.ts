@@ -34,11 +34,11 @@ export function createLocationServices({
 
   // `inactive` is ignored: iOS reports it while the map is still on screen.
   function handleAppStateChange(status: AppStateStatus): void {
-    if (status === 'background') followController.pause();
+    if (status === 'background') followController.pauseFollowing();
     if (status === 'active') {
       // The user may have changed the permission in the system settings.
       void locationStore.getState().refreshPermission();
-      followController.resume();
+      followController.resumeFollowing();
     }
   }
 
@@ -57,7 +57,7 @@ export function createLocationServices({
 
       return () => {
         subscription.remove();
-        followController.pause();
+        followController.pauseFollowing();
         stopLapseRules();
       };
     },

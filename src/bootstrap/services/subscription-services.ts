@@ -35,7 +35,10 @@ export interface SubscriptionAdapters {
 /** The value of `SubscriptionContext`; `ads` is the value of `AdsContext`. */
 export interface SubscriptionServices extends SubscriptionContextValue {
   readonly ads: AdsServices;
-  /** Loads the entitlement and keeps it current; returns a stop. */
+  /**
+   * Loads the entitlement and keeps it current.
+   * Returns the unsubscribe function.
+   */
   start(): () => void;
 }
 
@@ -58,7 +61,7 @@ export function createSubscriptionServices({
   const entitlementStore = createEntitlementStore(api, cache);
   const purchaseStore = createPurchaseStore(billing, entitlementStore);
 
-  function synchronize(): void {
+  function synchronizeSubscription(): void {
     void entitlementStore.getState().refreshEntitlement();
     void billing.resumePurchases();
   }
@@ -74,9 +77,9 @@ export function createSubscriptionServices({
 
   function start(): () => void {
     const appStateListener = AppState.addEventListener('change', (state) => {
-      if (state === 'active') synchronize();
+      if (state === 'active') synchronizeSubscription();
     });
-    const stops = [
+    const unsubscribers = [
       () => appStateListener.remove(),
       refreshAtExpiry(entitlementStore),
       billing.watchPurchases(entitlementStore.getState().applyEntitlement),
@@ -88,8 +91,8 @@ export function createSubscriptionServices({
         onComplete: announcePremium,
       }),
     ];
-    synchronize();
-    return () => stops.forEach((stop) => stop());
+    synchronizeSubscription();
+    return () => unsubscribers.forEach((unsubscribe) => unsubscribe());
   }
 
   return {

@@ -25,9 +25,9 @@ interface FollowDependencies {
 
 export interface FollowController {
   /** Follows for as long as a circle, premium and the permission allow it. */
-  resume(): void;
+  resumeFollowing(): void;
   /** Removes the watch and saves the positions that are staged. */
-  pause(): void;
+  pauseFollowing(): void;
 }
 
 /** Moves every following circle with one position watch. It starts paused. */
@@ -108,7 +108,7 @@ export function createFollowController({
   }
 
   return {
-    resume() {
+    resumeFollowing() {
       if (unsubscribers.length > 0) return;
       unsubscribers = [itemStore, entitlementStore, locationStore].map(
         (store) => store.subscribe(updateWatch)
@@ -116,7 +116,7 @@ export function createFollowController({
       updateWatch();
     },
 
-    pause() {
+    pauseFollowing() {
       unsubscribers.forEach((unsubscribe) => unsubscribe());
       unsubscribers = [];
       closeWatch();

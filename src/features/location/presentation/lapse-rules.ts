@@ -16,7 +16,8 @@ interface LapseDependencies {
 
 /**
  * Keeps `fillEnabled` true and `followsLocation` false while the user is known
- * not to be premium, also after an Undo or an import. Returns its clean-up.
+ * not to be premium, also after an Undo or an import. Returns the unsubscribe
+ * function.
  */
 export function enforceLapseRules({
   itemStore,

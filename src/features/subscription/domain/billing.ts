@@ -30,7 +30,10 @@ export interface Billing {
   openManagement(): BillingResult<void>;
   /** Resolves with the address as the server stored it. */
   correctEmail(email: string): BillingResult<string>;
-  /** Reports purchases that complete outside `purchase`; returns a stop. */
+  /**
+   * Reports purchases that complete outside `purchase`.
+   * Returns the unsubscribe function.
+   */
   watchPurchases(onEntitlement: (entitlement: Entitlement) => void): () => void;
   /** Submits interrupted purchases, and reports them to `watchPurchases`. */
   resumePurchases(): Promise<void>;

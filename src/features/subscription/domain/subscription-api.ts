@@ -33,7 +33,10 @@ export interface SubscriptionApi {
   correctEmail(email: string): ApiResult<string>;
 }
 
-/** Calls `onChange` when the entitlement may have changed; returns a stop. */
+/**
+ * Calls `onChange` when the entitlement may have changed.
+ * Returns the unsubscribe function.
+ */
 export type WatchEntitlement = (
   installId: string,
   onChange: () => void

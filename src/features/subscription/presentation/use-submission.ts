@@ -11,7 +11,7 @@ interface Submission {
   readonly errorText: string | undefined;
   clearError(): void;
   /** Runs `send` with a valid `input`, unless an earlier call is running. */
-  submit<Input, Value>(
+  submitInput<Input, Value>(
     input: Outcome<Input>,
     send: (input: Input) => Promise<Outcome<Value>>,
     onSuccess: (value: Value, input: Input) => void
@@ -30,7 +30,7 @@ export function useSubmission(): Submission {
     errorText: error && t(error),
     clearError: () => setError(undefined),
 
-    async submit(input, send, onSuccess) {
+    async submitInput(input, send, onSuccess) {
       if (isRunningRef.current) return;
       if (input.isErr()) return setError(input.error);
       isRunningRef.current = true;

@@ -21,7 +21,7 @@ export function PremiumAd(): ReactNode {
   const { sizes, maxChromeFontScale } = useTheme();
   const { width } = useAppSize();
   const { fontScale } = useWindowDimensions();
-  const hasRoom =
+  const fitsFullLayout =
     width >= FULL_LAYOUT_WIDTH * Math.min(fontScale, maxChromeFontScale);
   const textProps = {
     numberOfLines: 1,
@@ -30,7 +30,7 @@ export function PremiumAd(): ReactNode {
 
   return (
     <Touchable onPress={openPaywall} style={styles.banner}>
-      {hasRoom && <BrandMark size={sizes.badge} />}
+      {fitsFullLayout && <BrandMark size={sizes.badge} />}
       <View style={styles.text}>
         <AppText variant="label" {...textProps}>
           {t('ads.premiumHeadline')}

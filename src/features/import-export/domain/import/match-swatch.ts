@@ -30,7 +30,7 @@ const COLORS_BY_NAME = new Map<string, SwatchColor>(
   })
 );
 const HEX_PATTERN = /^#?([\da-f]{2})([\da-f]{2})([\da-f]{2})(?:[\da-f]{2})?$/;
-const RGB_PATTERN = /^rgba?\((\d+),(\d+),(\d+)[,)]/;
+const CSS_COLOR_FUNCTION_PATTERN = /^rgba?\((\d+),(\d+),(\d+)[,)]/;
 /** A colour whose channels differ by less is a grey. */
 const MIN_CHROMA = 32;
 /** The distance from no to full brightness, in degrees of hue. */
@@ -52,7 +52,7 @@ function parseChannels(text: string): number[] | undefined {
   const hexChannels = HEX_PATTERN.exec(hex)?.slice(1);
   return (
     hexChannels?.map((channel) => parseInt(channel, 16)) ??
-    RGB_PATTERN.exec(text)?.slice(1).map(Number)
+    CSS_COLOR_FUNCTION_PATTERN.exec(text)?.slice(1).map(Number)
   );
 }
 

@@ -63,7 +63,7 @@ export function createPlanBuilder(context: ImportContext): PlanBuilder {
   function readLabel(text: string, recordNumber: number): string | null {
     const label = replaceControlCharacters(text);
     if (label.length <= MAX_LABEL_LENGTH) return label || null;
-    changes.add('labelCut', recordNumber);
+    changes.addRecord('labelCut', recordNumber);
     return label
       .slice(0, MAX_LABEL_LENGTH)
       .replace(/[\ud800-\udbff]$/, '')
@@ -76,7 +76,7 @@ export function createPlanBuilder(context: ImportContext): PlanBuilder {
       color = matchSwatch(text) ?? null;
       swatchesByText.set(text, color);
     }
-    if (!color && text.trim()) changes.add('unknownColor', recordNumber);
+    if (!color && text.trim()) changes.addRecord('unknownColor', recordNumber);
     return color;
   }
 
@@ -107,9 +107,9 @@ export function createPlanBuilder(context: ImportContext): PlanBuilder {
       if (!id || !UUID_PATTERN.test(id)) {
         items.push(createItem(record, recordNumber, getNextId()));
       } else if (context.savedItems.getItem(id)) {
-        skips.add('alreadySaved', recordNumber);
+        skips.addRecord('alreadySaved', recordNumber);
       } else if (fileIds.has(id)) {
-        skips.add('repeatedId', recordNumber);
+        skips.addRecord('repeatedId', recordNumber);
       } else {
         fileIds.add(id);
         items.push(restoreItem(createItem(record, recordNumber, id), record));
@@ -117,7 +117,7 @@ export function createPlanBuilder(context: ImportContext): PlanBuilder {
       assertItemCount(items.length);
     },
 
-    skipRecord: skips.add,
+    skipRecord: skips.addRecord,
 
     getPlan: () => ({
       items,
@@ -148,7 +148,7 @@ function createNoteList<Reason>() {
     { reason: Reason; count: number; recordNumbers: number[] }
   >();
   return {
-    add(reason: Reason, recordNumber: number): void {
+    addRecord(reason: Reason, recordNumber: number): void {
       const note = notes.get(reason) ?? { reason, count: 0, recordNumbers: [] };
       notes.set(reason, note);
       note.count += 1;

@@ -29,7 +29,9 @@ export async function measureRegion(
       const boundary = findBoundaryArcs(cap, tree, operation);
       if (boundary.arcs.length === 0) return;
       boundary.arcs.forEach((arc) => arcs.push(arc));
-      boundary.neighbors.forEach((other) => components.merge(cap, other));
+      boundary.neighbors.forEach((other) =>
+        components.mergeComponents(cap, other)
+      );
     },
     createSubtask({ signal, onProgress }, 0, 0.9)
   );
@@ -50,7 +52,7 @@ export async function measureRegion(
 /** A union-find structure whose root is each component's smallest cap. */
 function createComponents(): {
   findSmallestCap(cap: Cap): Cap;
-  merge(first: Cap, second: Cap): void;
+  mergeComponents(first: Cap, second: Cap): void;
 } {
   const parents = new Map<Cap, Cap>();
 
@@ -63,7 +65,7 @@ function createComponents(): {
     return root;
   }
 
-  function merge(first: Cap, second: Cap): void {
+  function mergeComponents(first: Cap, second: Cap): void {
     const firstRoot = findSmallestCap(first);
     const secondRoot = findSmallestCap(second);
     if (firstRoot === secondRoot) return;
@@ -74,5 +76,5 @@ function createComponents(): {
     }
   }
 
-  return { findSmallestCap, merge };
+  return { findSmallestCap, mergeComponents };
 }

@@ -8,10 +8,10 @@ describe('sortInSlices', () => {
         index,
         key: (index * 7919) % 101,
       }));
-      const compare = (first: { key: number }, second: { key: number }) =>
+      const compareValues = (first: { key: number }, second: { key: number }) =>
         first.key - second.key;
-      expect(await sortInSlices(Object.freeze(values), compare)).toEqual(
-        [...values].sort(compare)
+      expect(await sortInSlices(Object.freeze(values), compareValues)).toEqual(
+        [...values].sort(compareValues)
       );
     }
   );

@@ -14,7 +14,7 @@ interface SortStep {
 /** A stable, bottom-up merge sort that yields to the UI between blocks. */
 export async function sortInSlices<Value extends object>(
   values: readonly Value[],
-  compare: (first: Value, second: Value) => number,
+  compareValues: (first: Value, second: Value) => number,
   onProgress?: TaskOptions['onProgress']
 ): Promise<readonly Value[]> {
   let source = values;
@@ -33,7 +33,7 @@ export async function sortInSlices<Value extends object>(
     for (let count = 0; count < BLOCK_SIZE; count += 1) {
       const left = leftIndex < leftEnd ? source[leftIndex] : undefined;
       const right = rightIndex < rightEnd ? source[rightIndex] : undefined;
-      if (left && (!right || compare(left, right) <= 0)) {
+      if (left && (!right || compareValues(left, right) <= 0)) {
         target.push(left);
         leftIndex += 1;
       } else if (right) {
@@ -46,7 +46,7 @@ export async function sortInSlices<Value extends object>(
   function runStep(step: SortStep): void {
     const end = step.start + BLOCK_SIZE;
     if (step.runLength === BLOCK_SIZE) {
-      target.push(...source.slice(step.start, end).sort(compare));
+      target.push(...source.slice(step.start, end).sort(compareValues));
     } else {
       mergeBlock(step);
     }

@@ -64,7 +64,7 @@ export function ListToolbar({
           <TextButton
             icon={CircleCheck}
             label={t('selection.start')}
-            onPress={selection.start}
+            onPress={selection.startSelection}
           />
         </>
       )}

@@ -27,7 +27,7 @@ export function SelectionBar({
   const [dialogName, setDialogName] = useState<SelectionDialogName>();
   const hasNoCircle = selection.circleCount === 0;
   const isEmpty = selection.itemCount === 0;
-  useBackButton(selection.end);
+  useBackButton(selection.endSelection);
 
   return (
     <>

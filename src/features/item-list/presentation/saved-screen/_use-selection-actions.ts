@@ -94,7 +94,7 @@ export function useSelectionActions(selection: Selection): SelectionActions {
     async drawCircles(radius) {
       const firstZIndex = itemStore.getState().items.getNextZIndex();
       const options = { radius, firstZIndex, generateId };
-      selection.end();
+      selection.endSelection();
       await applyEdit(
         async ({ markers }, onProgress) => ({
           savedItems: await createCirclesAroundMarkers(
@@ -118,7 +118,7 @@ export function useSelectionActions(selection: Selection): SelectionActions {
         isDestructive: true,
       });
       if (!isConfirmed) return;
-      selection.end();
+      selection.endSelection();
       await applyUndoableChange(
         { deletedIds: selection.listIds() },
         { key: 'selection.deleted', params }

@@ -25,8 +25,8 @@ export interface Selection {
   readonly hasAllMatches: boolean;
   /** Returns the ids of one kind, or of both, in the order of selection. */
   listIds(kind?: ItemKind): string[];
-  start(): void;
-  end(): void;
+  startSelection(): void;
+  endSelection(): void;
   /** Also starts selection mode. */
   toggleItem(item: MapItem): void;
   /** Selects every match of the current search, or deselects them all. */
@@ -95,8 +95,8 @@ export function useSelection(sections: readonly ListSection[]): Selection {
     itemCount: ids.circle.size + ids.marker.size,
     hasAllMatches,
     listIds: (kind) => (kind ? [...ids[kind]] : [...ids.circle, ...ids.marker]),
-    start: () => setIds(NO_IDS),
-    end: () => setIds(undefined),
+    startSelection: () => setIds(NO_IDS),
+    endSelection: () => setIds(undefined),
     toggleItem,
     toggleAllMatches,
   };

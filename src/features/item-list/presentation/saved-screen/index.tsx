@@ -22,7 +22,7 @@ import { ListToolbar } from './_list-toolbar';
 import { NoMatchState } from './_no-match-state';
 import { PositionCard } from './_position-card';
 import { SavedList } from './_saved-list';
-import { SearchField } from './_search-field';
+import { SavedSearchInput } from './_saved-search-input';
 import { SelectionBar } from './_selection-bar';
 import { SortProgress } from './_sort-progress';
 import { useListSections } from './_use-list-sections';
@@ -75,14 +75,14 @@ export function SavedScreen(): ReactNode {
           <IconButton
             icon={X}
             label={t('common.done')}
-            onPress={selection.end}
+            onPress={selection.endSelection}
           />
         )
       }
       actions={<FileButtons hasItems={hasItems} selection={selection} />}
       footer={selection.ids && <SelectionBar selection={selection} />}
     >
-      <SearchField value={searchText} onChange={setSearchText} />
+      <SavedSearchInput value={searchText} onChange={setSearchText} />
       <SortProgress />
       <SavedList
         sections={sections}

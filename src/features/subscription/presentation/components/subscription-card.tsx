@@ -11,14 +11,14 @@ import { useTheme } from '@/core/theme/theme';
 import { describeEntitlement } from '../describe-entitlement';
 import { openPaywall } from '../open-paywall';
 import { useSubscription } from '../subscription-context';
-import { useManagement } from '../use-management';
+import { useOpenManagementPage } from '../use-open-management-page';
 
 export function SubscriptionCard(): ReactNode {
   const { translate: t, locale } = useCoreServices();
   const { sizes } = useTheme();
   const { entitlementStore } = useSubscription();
   const resolved = useStore(entitlementStore, (state) => state.resolved);
-  const openManagement = useManagement();
+  const openManagement = useOpenManagementPage();
   const { title, subtitle } = describeEntitlement(resolved, t, locale);
 
   return (

@@ -42,7 +42,10 @@ export function createEntitlementStore(
   let answeredRequestNumber = 0;
 
   return createStore<EntitlementState>((set, get) => {
-    function publish(cached: Entitlement, outcome?: RefreshOutcome): void {
+    function publishEntitlement(
+      cached: Entitlement,
+      outcome?: RefreshOutcome
+    ): void {
       const resolved = resolveEntitlement(cached, outcome, Date.now());
       const isKnown = get().isKnown || !resolved.isOffline;
       set({
@@ -58,13 +61,13 @@ export function createEntitlementStore(
       if (isCacheRead) return;
       if (!cached) return set({ status: 'ready' });
       isCacheRead = true;
-      if (answeredRequestNumber === 0) publish(cached);
+      if (answeredRequestNumber === 0) publishEntitlement(cached);
     }
 
     function applyOutcome(outcome: RefreshOutcome, requestNumber: number) {
       // A slow refresh must not undo a purchase that was confirmed after it.
       if (requestNumber < answeredRequestNumber) return;
-      publish(get().resolved.entitlement, outcome);
+      publishEntitlement(get().resolved.entitlement, outcome);
       const { entitlement, isOffline } = get().resolved;
       if (isOffline) return;
       answeredRequestNumber = requestNumber;

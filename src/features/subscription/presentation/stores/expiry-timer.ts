@@ -3,7 +3,7 @@ import type { EntitlementStore } from './entitlement-store';
 /** `setTimeout` fires at once when its delay exceeds a signed 32-bit integer. */
 const MAX_TIMEOUT_MS = 2 ** 31 - 1;
 
-/** Refreshes when Premium is due to end; returns a stop. */
+/** Refreshes when Premium is due to end; returns the unsubscribe function. */
 export function refreshAtExpiry(store: EntitlementStore): () => void {
   let timer: ReturnType<typeof setTimeout> | undefined;
 

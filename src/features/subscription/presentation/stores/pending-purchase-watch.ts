@@ -15,7 +15,8 @@ interface PendingPurchaseWatchOptions {
 
 /**
  * Listens to the server for as long as a purchase is pending, and completes
- * the purchase when Premium arrives by any route. Returns a stop.
+ * the purchase when Premium arrives by any route. Returns the unsubscribe
+ * function.
  */
 export function watchPendingPurchase({
   purchaseStore,

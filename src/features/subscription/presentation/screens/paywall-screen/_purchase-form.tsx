@@ -39,7 +39,7 @@ export function PurchaseForm({
   const offer = offers.find(({ plan }) => plan === selectedPlan) ?? offers[0];
   if (!offer) return null;
 
-  function subscribe(plan: Plan): void {
+  function submitPurchase(plan: Plan): void {
     parseOptionalEmail(emailText).match((email) => {
       Keyboard.dismiss();
       void startPurchase(plan, email);
@@ -88,7 +88,7 @@ export function PurchaseForm({
       <Button
         label={t('paywall.subscribe')}
         isDisabled={isPurchasing}
-        onPress={() => subscribe(offer.plan)}
+        onPress={() => submitPurchase(offer.plan)}
       />
       <AppText variant="caption" color="textSecondary" style={styles.centered}>
         {t(`plan.${offer.plan}.renewal`, { price: offer.displayPrice })}

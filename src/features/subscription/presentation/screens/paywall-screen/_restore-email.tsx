@@ -26,11 +26,11 @@ export function RestoreEmail({
   const t = useTranslate();
   const styles = useStyles();
   const { billing, purchaseStore } = useSubscription();
-  const { isBusy, errorText, clearError, submit } = useSubmission();
+  const { isBusy, errorText, clearError, submitInput } = useSubmission();
   const [text, setText] = useState(email ?? '');
 
   function saveEmail(): void {
-    void submit(parseEmail(text), billing.correctEmail, (savedEmail) => {
+    void submitInput(parseEmail(text), billing.correctEmail, (savedEmail) => {
       purchaseStore.getState().completePurchase(savedEmail);
       onEditingChange(false);
     });

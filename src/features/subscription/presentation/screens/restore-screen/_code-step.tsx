@@ -37,7 +37,7 @@ export function CodeStep({
   const resend = useSubmission();
 
   function redeemCode(): void {
-    void redemption.submit(
+    void redemption.submitInput(
       parseRestoreCode(codeText),
       (code) => billing.restore(email, code),
       onRestored
@@ -50,7 +50,7 @@ export function CodeStep({
   }
 
   function resendCode(): void {
-    void resend.submit(ok(email), billing.restore, () => {
+    void resend.submitInput(ok(email), billing.restore, () => {
       changeCode('');
       showSnackbar({ key: 'restore.codeResent' });
     });

@@ -18,10 +18,10 @@ export function EmailStep({
   const t = useTranslate();
   const { billing, purchaseStore } = useSubscription();
   const { emailText, setEmailText } = useStore(purchaseStore);
-  const { isBusy, errorText, clearError, submit } = useSubmission();
+  const { isBusy, errorText, clearError, submitInput } = useSubmission();
 
   function requestCode(): void {
-    void submit(parseEmail(emailText), billing.restore, (_, email) =>
+    void submitInput(parseEmail(emailText), billing.restore, (_, email) =>
       onCodeRequested(email)
     );
   }

@@ -15,7 +15,7 @@ import { createStyles } from '@/core/theme/create-styles';
 
 import type { Entitlement } from '../../../domain/entitlement';
 import { useSubscription } from '../../subscription-context';
-import { useManagement } from '../../use-management';
+import { useOpenManagementPage } from '../../use-open-management-page';
 import { useSubmission } from '../../use-submission';
 
 export function StoreActions({
@@ -26,8 +26,8 @@ export function StoreActions({
   const t = useTranslate();
   const styles = useStyles();
   const { billing } = useSubscription();
-  const { isBusy, errorText, submit } = useSubmission();
-  const openManagement = useManagement();
+  const { isBusy, errorText, submitInput } = useSubmission();
+  const openManagement = useOpenManagementPage();
 
   return (
     <View style={styles.section}>
@@ -38,7 +38,9 @@ export function StoreActions({
           subtitle={t('restore.fromStoreHint')}
           leading={<IconBadge icon={Store} />}
           trailing={isBusy ? <Spinner /> : undefined}
-          onPress={() => submit(ok(), billing.restoreFromStore, onRestored)}
+          onPress={() =>
+            submitInput(ok(), billing.restoreFromStore, onRestored)
+          }
         />
         {errorText && (
           <View style={styles.error}>

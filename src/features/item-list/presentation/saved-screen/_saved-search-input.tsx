@@ -8,12 +8,15 @@ import { TextField } from '@/core/components/text-field';
 import { useTranslate } from '@/core/i18n/use-translate';
 import { createStyles } from '@/core/theme/create-styles';
 
-interface SearchFieldProps {
+interface SavedSearchInputProps {
   readonly value: string;
   readonly onChange: (text: string) => void;
 }
 
-export function SearchField({ value, onChange }: SearchFieldProps): ReactNode {
+export function SavedSearchInput({
+  value,
+  onChange,
+}: SavedSearchInputProps): ReactNode {
   const t = useTranslate();
   const styles = useStyles();
   return (

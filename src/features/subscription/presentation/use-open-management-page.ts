@@ -3,7 +3,7 @@ import { useNotifications } from '@/core/notifications/use-notifications';
 import { useSubscription } from './subscription-context';
 
 /** Returns a function that opens the store's subscription page. */
-export function useManagement(): () => Promise<void> {
+export function useOpenManagementPage(): () => Promise<void> {
   const { billing, entitlementStore } = useSubscription();
   const { showSnackbar } = useNotifications();
 
