@@ -1,7 +1,7 @@
 import { renderApp } from '@test/support/render-app';
 import { choose, fill, press, runAction } from '@test/support/user-actions';
 import { router } from 'expo-router';
-import { fireEvent, screen } from 'expo-router/testing-library';
+import { fireEvent, screen, within } from 'expo-router/testing-library';
 import * as WebBrowser from 'expo-web-browser';
 
 jest.mock('expo-web-browser', () => ({
@@ -137,4 +137,18 @@ it("opens no second Paywall for the checkout's return link", async () => {
   await press('Close');
 
   expect(screen.queryByRole('button', { name: 'Subscribe' })).toBeNull();
+});
+
+it('shows a spinner in Subscribe, which starts no second checkout', async () => {
+  const { server, store } = await openPaywall();
+  store.outcome = 'stalled';
+  await press('Subscribe');
+
+  await press('Subscribe');
+
+  const button = screen.getByRole('button', { name: 'Subscribe' });
+  expect(within(button).getByLabelText(/^Loading/)).toBeOnTheScreen();
+  expect(
+    server.requests.filter(({ path }) => path === '/checkout')
+  ).toHaveLength(1);
 });

@@ -6,7 +6,6 @@ import { useAnnouncement } from '@/core/accessibility/use-announcement';
 import { AppText } from '@/core/components/app-text';
 import { Button } from '@/core/components/button';
 import { FieldError } from '@/core/components/field-error';
-import { Spinner } from '@/core/components/spinner';
 import type { Message } from '@/core/i18n/message';
 import { useTranslate } from '@/core/i18n/use-translate';
 import { createStyles } from '@/core/theme/create-styles';
@@ -78,16 +77,15 @@ export function PurchaseForm({
         </View>
       )}
       {notice !== undefined && (
-        <View role="status" style={[styles.notice, styles.status]}>
-          {isPurchasing && <Spinner />}
-          <AppText variant="notice" style={styles.statusText}>
+        <View role="status" style={styles.notice}>
+          <AppText variant="notice" style={styles.centered}>
             {notice}
           </AppText>
         </View>
       )}
       <Button
         label={t('paywall.subscribe')}
-        isDisabled={isPurchasing}
+        isBusy={isPurchasing}
         onPress={() => submitPurchase(offer.plan)}
       />
       <AppText variant="caption" color="textSecondary" style={styles.centered}>
@@ -105,13 +103,6 @@ const useStyles = createStyles(({ colors, radii, spacing }) => ({
     borderRadius: radii.field,
     backgroundColor: colors.primaryTint,
   },
-  status: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: spacing.sm,
-  },
-  statusText: { flexShrink: 1 },
   failure: { backgroundColor: colors.dangerTint },
   centered: { textAlign: 'center' },
 }));
