@@ -122,7 +122,7 @@ test('keeps the form after a declined and an abandoned checkout', async ({
   await app.getField('E-mail').fill(email);
 
   await checkOut(app, 'Decline');
-  await expect(app.getText(/^The purchase didn’t go through/)).toBeVisible();
+  await expect(app.getText(/^The purchase didn't go through/)).toBeVisible();
 
   const checkout = await openPopup(app, 'Subscribe');
   await expect(checkout.getByRole('button', { name: 'Approve' })).toBeVisible();

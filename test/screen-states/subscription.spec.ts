@@ -61,7 +61,7 @@ const CHECKOUT_STATES = [
   ['purchasing', 'stalled', /^Waiting for the store/],
   ['pending', 'pending', /^Waiting for your payment/],
   ['cancelled', 'cancelled', /^Purchase cancelled/],
-  ['failed', 'declined', /^The purchase didn’t go through/],
+  ['failed', 'declined', /^The purchase didn't go through/],
   ['success', 'approved', EMAIL],
 ] as const;
 

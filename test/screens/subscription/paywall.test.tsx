@@ -85,12 +85,12 @@ it('keeps the typed e-mail, and drops the failure, when it reopens', async () =>
   store.outcome = 'declined';
   await fill('E-mail', 'name@example.com');
   await press('Subscribe');
-  expect(screen.getByText(/didn’t go through/)).toBeVisible();
+  expect(screen.getByText(/didn't go through/)).toBeVisible();
 
   await press('Close');
   await press(/See plans/);
 
-  expect(screen.queryByText(/didn’t go through/)).toBeNull();
+  expect(screen.queryByText(/didn't go through/)).toBeNull();
   expect(screen.getByLabelText('E-mail')).toHaveDisplayValue(
     'name@example.com'
   );

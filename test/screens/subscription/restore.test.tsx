@@ -62,7 +62,7 @@ it('keeps the e-mail when the server is unreachable', async () => {
 
   await requestCode();
 
-  expect(screen.getByText(/^Can’t reach Ringmark/)).toBeVisible();
+  expect(screen.getByText(/^Can't reach Ringmark/)).toBeVisible();
   expect(screen.getByLabelText('E-mail')).toHaveDisplayValue(
     'name@example.com'
   );

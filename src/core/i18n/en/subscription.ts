@@ -8,7 +8,7 @@ export const subscriptionText = {
   'subscription.grace.subtitle':
     '{plan} plan. Update your payment method in the store by {date}.',
   'subscription.offline.subtitle':
-    '{plan} plan. We can’t check it right now, so Premium stays on until {date}.',
+    "{plan} plan. We can't check it right now, so Premium stays on until {date}.",
   'subscription.expired.title': 'Premium expired',
   'subscription.expired.subtitle': '{plan} plan, ended {date}',
 
@@ -31,23 +31,23 @@ export const subscriptionText = {
   'paywall.ads.body': 'The whole screen is yours',
   'paywall.plans': 'Plans',
   'paywall.loadingPlans': 'Loading plans',
-  'paywall.plansFailed': 'Can’t load the plans',
+  'paywall.plansFailed': "Can't load the plans",
   'paywall.email': 'E-mail',
   'paywall.emailPlaceholder': 'E-mail (optional)',
   'paywall.emailHint': 'Used only to restore Premium on another phone.',
   'paywall.subscribe': 'Subscribe',
   'paywall.purchasing': 'Waiting for the store…',
-  'paywall.cancelled': 'Purchase cancelled. You haven’t been charged.',
+  'paywall.cancelled': "Purchase cancelled. You haven't been charged.",
   'paywall.restore': 'Restore',
   'paywall.terms': 'Terms',
   'paywall.privacy': 'Privacy',
-  'paywall.pageFailed': 'Can’t open that page right now.',
+  'paywall.pageFailed': "Can't open that page right now.",
   'paywall.pending.title': 'Waiting for your payment',
   'paywall.pending.body':
-    'The store hasn’t approved it yet. Premium turns on by itself when it does, so you can carry on.',
+    "The store hasn't approved it yet. Premium turns on by itself when it does, so you can carry on.",
   'paywall.unconfirmed.title': 'Confirming your purchase',
   'paywall.unconfirmed.body':
-    'The store has your payment, so there’s no need to buy again. Premium turns on as soon as we can confirm it.',
+    "The store has your payment, so there's no need to buy again. Premium turns on as soon as we can confirm it.",
   'paywall.backToPlans': 'Back to plans',
   'paywall.continue': 'Continue',
   'paywall.success.title': 'Premium is on',
@@ -62,7 +62,7 @@ export const subscriptionText = {
 
   'restore.title': 'Restore Premium',
   'restore.emailBody':
-    'Enter the e-mail you gave when you subscribed, and we’ll send you a code.',
+    "Enter the e-mail you gave when you subscribed, and we'll send you a code.",
   'restore.emailPlaceholder': 'name@example.com',
   'restore.sendCode': 'Send code',
   'restore.codeBody':
@@ -77,7 +77,7 @@ export const subscriptionText = {
     'That code is wrong or has expired. Check it, or send a new one.',
   'restore.subscriptionEnded':
     'The subscription for this e-mail has ended. Subscribe again to get Premium back.',
-  'restore.storeSection': 'Subscribed with this phone’s store account?',
+  'restore.storeSection': "Subscribed with this phone's store account?",
   'restore.fromStore': 'Restore from the store',
   'restore.fromStoreHint': 'No e-mail needed',
   'restore.manage': 'Manage in the store',
@@ -86,22 +86,22 @@ export const subscriptionText = {
     'This store account has no active Ringmark subscription.',
   'restore.success': 'Premium restored',
 
-  'billing.failed': 'The purchase didn’t go through. Please try again.',
+  'billing.failed': "The purchase didn't go through. Please try again.",
   'billing.interrupted':
     'The purchase was interrupted. If you were charged, Premium turns on by itself.',
   'billing.invalidEmail': 'Enter an e-mail address like name@example.com.',
   'billing.invalidPurchase':
-    'We couldn’t confirm this purchase with the store. If you were charged, use Restore.',
+    "We couldn't confirm this purchase with the store. If you were charged, use Restore.",
   'billing.notAllowed':
-    'This phone can’t make purchases. Check your store account and its restrictions.',
-  'billing.notForSale': 'The store isn’t offering Premium right now.',
+    "This phone can't make purchases. Check your store account and its restrictions.",
+  'billing.notForSale': "The store isn't offering Premium right now.",
   'billing.notPurchaser':
     'Only the phone that bought Premium can change its e-mail.',
   'billing.rateLimited': 'Too many tries. Please try again later.',
   'billing.serverUnavailable':
-    'Can’t reach Ringmark. Check your connection and try again.',
+    "Can't reach Ringmark. Check your connection and try again.",
   'billing.storageFailed':
-    'Ringmark can’t use this phone’s storage. Free some space and try again.',
+    "Ringmark can't use this phone's storage. Free some space and try again.",
   'billing.storeUnavailable':
-    'Can’t reach the store. Check your connection and try again.',
+    "Can't reach the store. Check your connection and try again.",
 } as const;
