@@ -119,6 +119,14 @@ describe(DELETE_ALL, () => {
     expect(await app.readItems()).toHaveLength(3);
   });
 
+  it('says how long Undo is offered', async () => {
+    await renderSettings({ items });
+
+    await press(DELETE_ALL);
+
+    expect(screen.getByText(/undo this for 5 seconds/)).toBeOnTheScreen();
+  });
+
   it('deletes at once, and offers Undo for 5 seconds', async () => {
     const app = await renderSettings({ items });
 

@@ -9,7 +9,7 @@ export const settingsText = {
   'settings.deleteAll': 'Delete all circles and markers',
   'settings.deleteAll.title': 'Delete everything?',
   'settings.deleteAll.body':
-    '{items} will be removed from your map. You can undo this for 5 seconds.',
+    '{items} will be removed from your map. You can undo this for {seconds} seconds.',
   'settings.deleteAll.confirm': 'Delete all',
   'settings.deleteAll.done': '{items} deleted',
 

@@ -5,6 +5,7 @@ import { Card } from '@/core/components/card';
 import { IconBadge } from '@/core/components/icon-badge';
 import { ListRow } from '@/core/components/list-row';
 import { useTranslate } from '@/core/i18n/use-translate';
+import { SNACKBAR_TIMEOUT_MS } from '@/core/notifications/notification-store';
 import { useNotifications } from '@/core/notifications/use-notifications';
 import { useTheme } from '@/core/theme/theme';
 import { formatItemCounts } from '@/features/map/presentation/item-text';
@@ -13,6 +14,8 @@ import {
   useMapServices,
 } from '@/features/map/presentation/map-context';
 import { useUndoableChange } from '@/features/map/presentation/use-undoable-change';
+
+const UNDO_SECONDS = SNACKBAR_TIMEOUT_MS / 1000;
 
 export function DeleteAllCard(): ReactNode {
   const t = useTranslate();
@@ -30,7 +33,10 @@ export function DeleteAllCard(): ReactNode {
     const countedItems = [state.items.getCircles(), state.items.getMarkers()];
     const isConfirmed = await requestConfirmation({
       title: { key: 'settings.deleteAll.title' },
-      body: { key: 'settings.deleteAll.body', params },
+      body: {
+        key: 'settings.deleteAll.body',
+        params: { ...params, seconds: UNDO_SECONDS },
+      },
       confirmKey: 'settings.deleteAll.confirm',
       isDestructive: true,
     });
