@@ -103,7 +103,7 @@ function readOutcome(params: URLSearchParams): Result<StoreOutcome, Message> {
       store: 'google',
       purchaseToken,
       isPending: params.get('outcome') === 'pending',
-      finishPurchase: async () => undefined,
+      finish: async () => undefined,
     },
   });
 }

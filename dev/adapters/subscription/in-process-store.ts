@@ -60,6 +60,6 @@ function createPurchase(state: 'approved' | 'pending'): StorePurchase {
     store: 'google',
     purchaseToken: state,
     isPending: state === 'pending',
-    finishPurchase: async () => undefined,
+    finish: async () => undefined,
   };
 }

@@ -11,11 +11,11 @@ import type { SubscriptionApi } from './subscription-api';
 /** Finishes `purchase` only once the server has recorded it as paid. */
 export async function submitPurchase(
   api: SubscriptionApi,
-  { store, purchaseToken, isPending, finishPurchase }: StorePurchase
+  { store, purchaseToken, isPending, finish }: StorePurchase
 ): ApiResult<Entitlement> {
   const result = await api.submitPurchase({ store, purchaseToken });
   if (result.isOk() && !isPending && result.value.status !== 'none') {
-    await finishPurchase();
+    await finish();
   }
   return result;
 }

@@ -5,7 +5,7 @@ import type { Checkout, PurchaseProof } from './subscription-api';
 export interface StorePurchase extends PurchaseProof {
   readonly isPending: boolean;
   /** Tells the store that the purchase is delivered. Never rejects. */
-  finishPurchase(): Promise<void>;
+  finish(): Promise<void>;
 }
 
 export type StoreOutcome =

@@ -50,7 +50,7 @@ export function convertPurchase(purchase: Purchase): StorePurchase[] {
       purchaseToken,
       isPending: purchaseState !== 'purchased',
       // After a failure the store lists the purchase as unfinished again.
-      finishPurchase: () =>
+      finish: () =>
         finishTransaction({ purchase, isConsumable: false }).catch(
           () => undefined
         ),
