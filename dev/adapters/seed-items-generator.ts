@@ -1,4 +1,4 @@
-import type { LatLng } from '@/core/geo/lat-lng';
+import { type LatLng, roundPosition } from '@/core/geo/lat-lng';
 import { getDestination, RADIANS_PER_DEGREE } from '@/core/geo/sphere';
 import {
   createCircle,
@@ -88,10 +88,4 @@ export class ItemGenerator {
   private pickValue<Value>(values: readonly Value[]): Value | undefined {
     return values[Math.floor(this.getRandom() * values.length)];
   }
-}
-
-function roundPosition({ lat, lng }: LatLng): LatLng {
-  // Adding 0 turns -0, which JSON does not keep, into 0.
-  const roundDegrees = (value: number) => Math.round(value * 1e6) / 1e6 + 0;
-  return { lat: roundDegrees(lat), lng: roundDegrees(lng) };
 }

@@ -11,6 +11,7 @@ import { randomUUID } from 'expo-crypto';
 import { registerApp } from '@/bootstrap/register-app';
 import { getDeviceLocale } from '@/core/i18n/get-device-locale';
 
+import appConfig from '../../app.json';
 import { PreviewFrame } from './preview-frame';
 
 const DEVELOPMENT_API_URL = 'http://localhost:8000';
@@ -33,6 +34,7 @@ async function startPreview(searchParams: URLSearchParams): Promise<void> {
       ),
       fileAccess: createBrowserFileAccess(),
       subscription: createDevelopmentSubscriptionAdapters(apiUrl, searchParams),
+      appVersion: appConfig.expo.version,
       locale: getDeviceLocale(),
       generateId: randomUUID,
     },

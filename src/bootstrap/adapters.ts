@@ -15,6 +15,7 @@ export interface Adapters {
   readonly networkMonitor: NetworkMonitor;
   readonly fileAccess: FileAccess;
   readonly subscription: SubscriptionAdapters;
+  readonly appVersion: string;
   readonly locale: DeviceLocale;
   readonly generateId: () => string;
 }

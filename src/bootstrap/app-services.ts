@@ -48,6 +48,7 @@ export function createAppServices(adapters: Adapters): AppServices {
     fileAccess,
   } = adapters;
   const core: CoreServices = {
+    appVersion: adapters.appVersion,
     locale,
     generateId,
     translate: createTranslate(locale.separators),

@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { nativeApplicationVersion } from 'expo-application';
 import { randomUUID } from 'expo-crypto';
 
 import { getDeviceLocale } from '@/core/i18n/get-device-locale';
@@ -17,6 +18,7 @@ export function createDeviceAdapters(): Omit<Adapters, 'subscription'> {
     locationProvider: createExpoLocationProvider(),
     networkMonitor: createExpoNetworkMonitor(),
     fileAccess: createDeviceFileAccess(),
+    appVersion: nativeApplicationVersion ?? '',
     locale: getDeviceLocale(),
     generateId: randomUUID,
   };

@@ -7,7 +7,7 @@ import { BrandMark } from '@/core/components/brand-mark';
 import { FailureScreen } from '@/core/components/failure-screen';
 import { Spinner } from '@/core/components/spinner';
 import { createStyles } from '@/core/theme/create-styles';
-import { useTheme } from '@/core/theme/theme';
+import { useAppTheme } from '@/core/theme/theme';
 import { useAppFonts } from '@/core/theme/use-app-fonts';
 
 import type { AppServices } from './app-services';
@@ -21,7 +21,7 @@ interface LaunchGateProps {
 export function LaunchGate({ services, children }: LaunchGateProps): ReactNode {
   const { core, map, settingsStore, subscription } = services;
   const styles = useStyles();
-  const { sizes } = useTheme();
+  const { sizes } = useAppTheme();
   const hasFonts = useAppFonts();
   const hasItems = useStore(map.itemStore, ({ status }) => status === 'ready');
   const loadError = useStore(map.itemStore, (state) =>

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { Platform } from 'react-native';
 
 import { ProgressOverlay } from '@/core/notifications/progress-overlay';
-import { useTheme } from '@/core/theme/theme';
+import { useAppTheme } from '@/core/theme/theme';
 
 // An opaque screen detaches the Android map and leaks its renderer, so every
 // screen there is a transparent modal. iOS keeps its own swipe gestures.
@@ -16,7 +16,7 @@ const MODAL_OPTIONS = {
 } as const;
 
 export function RootStack(): ReactNode {
-  const { isDark } = useTheme();
+  const { isDark } = useAppTheme();
 
   return (
     <ThemeProvider value={isDark ? DarkTheme : DefaultTheme}>

@@ -5,14 +5,14 @@ import { ThemeProvider } from 'react-native-paper';
 
 import { AppSizeProvider } from '@/core/theme/app-size';
 import { createPaperTheme } from '@/core/theme/paper-theme';
-import { useTheme } from '@/core/theme/theme';
+import { useAppTheme } from '@/core/theme/theme';
 
 export function UiProviders({
   children,
 }: {
   readonly children: ReactNode;
 }): ReactNode {
-  const theme = useTheme();
+  const theme = useAppTheme();
   const paperTheme = useMemo(() => createPaperTheme(theme), [theme]);
 
   return (

@@ -2,11 +2,11 @@ import { buildMarker, LONDON } from '@test/support/item-builders';
 import { renderApp } from '@test/support/render-app';
 import {
   advanceTime,
-  choose,
-  confirm,
-  fill,
-  press,
+  confirmDialog,
+  fillField,
+  pressButton,
   runAction,
+  selectOption,
 } from '@test/support/user-actions';
 import { screen } from 'expo-router/testing-library';
 
@@ -24,11 +24,11 @@ test('1. a fresh install shows the empty hint and no items', async () => {
 test('2. a red 2 km circle at the map centre has an area of 12.566 km²', async () => {
   const app = await renderApp();
 
-  await press('Add circle');
-  await fill('Radius', '2');
-  await choose('km');
-  await choose('Red');
-  await press('Save');
+  await pressButton('Add circle');
+  await fillField('Radius', '2');
+  await selectOption('km');
+  await selectOption('Red');
+  await pressButton('Save');
   await app.tapMap(LONDON);
 
   expect(app.map.props.circles).toMatchObject([
@@ -39,13 +39,13 @@ test('2. a red 2 km circle at the map centre has an area of 12.566 km²', async 
 
 test('3. a radius of 0 or 9000 km shows an error and disables Save', async () => {
   await renderApp();
-  await press('Add circle');
+  await pressButton('Add circle');
 
-  await fill('Radius', '0');
+  await fillField('Radius', '0');
   expect(screen.getByText('Enter a radius greater than 0.')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();
 
-  await fill('Radius', '9000');
+  await fillField('Radius', '9000');
   expect(screen.getByText('The largest radius is 8,000 km.')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();
 });
@@ -76,24 +76,24 @@ test('6. a marker turns blue, is deleted, and comes back with Undo', async () =>
   const app = await renderApp({ items: [buildMarker()] });
   await app.tapMarker();
 
-  await choose('Blue');
+  await selectOption('Blue');
   const [blueMarker] = app.map.props.markers;
   expect(blueMarker?.color).toBe(SWATCH_COLORS.blue);
 
-  await press('Delete');
-  await confirm('Delete');
+  await pressButton('Delete');
+  await confirmDialog('Delete');
   expect(app.map.props.markers).toEqual([]);
 
   await advanceTime(4900);
-  await press('Undo');
+  await pressButton('Undo');
   expect(app.map.props.markers).toEqual([blueMarker]);
 });
 
 test('7. the Satellite style persists after a restart', async () => {
   const app = await renderApp();
 
-  await press('Map style');
-  await choose('Satellite');
+  await pressButton('Map style');
+  await selectOption('Satellite');
   await app.restart();
 
   expect(app.map.props.mapStyle).toBe('satellite');

@@ -2,10 +2,10 @@ import { buildCircle, LONDON } from '@test/support/item-builders';
 import { renderApp } from '@test/support/render-app';
 import {
   advanceTime,
-  confirm,
-  press,
+  confirmDialog,
+  pressButton,
   runAction,
-  toggle,
+  toggleSwitch,
 } from '@test/support/user-actions';
 import { screen } from 'expo-router/testing-library';
 
@@ -17,9 +17,9 @@ const TRANSPARENT_RED = `${SWATCH_COLORS.red}00`;
 test('8. with location denied, My location explains why and links to the settings', async () => {
   const app = await renderApp({ location: { mode: 'denied' } });
 
-  await press('My location');
+  await pressButton('My location');
   expect(screen.getByText(/Ringmark needs your location/)).toBeOnTheScreen();
-  await confirm('Open settings');
+  await confirmDialog('Open settings');
 
   expect(app.location.getUsage().settingsOpenCount).toBe(1);
   expect(screen.getByRole('button', { name: 'Add circle' })).toBeEnabled();
@@ -28,9 +28,9 @@ test('8. with location denied, My location explains why and links to the setting
 test("10. a subscriber's circle follows a move of 500 m, and no banner shows", async () => {
   const app = await renderApp({ entitlement: 'active' });
   const expectedCenter = getDestination(LONDON, 500, 90);
-  await press('Add circle');
-  await toggle('Follow my location');
-  await press('Save');
+  await pressButton('Add circle');
+  await toggleSwitch('Follow my location');
+  await pressButton('Save');
 
   await runAction(() => app.location.moveTo(expectedCenter));
 
@@ -44,8 +44,8 @@ test('11. fill turns off for a subscriber; after expiry it returns and Follow is
     items: [buildCircle({ followsLocation: true })],
     location: { hasAnsweredPrompt: true },
   });
-  await press('Settings');
-  await toggle('Circle fill');
+  await pressButton('Settings');
+  await toggleSwitch('Circle fill');
   expect(app.map.props.circles).toMatchObject([
     { strokeColor: SWATCH_COLORS.red, fillColor: TRANSPARENT_RED },
   ]);

@@ -1,19 +1,19 @@
 import { renderApp } from '@test/support/render-app';
-import { press, runAction } from '@test/support/user-actions';
+import { pressButton, runAction } from '@test/support/user-actions';
 import { fireEvent, screen } from 'expo-router/testing-library';
 
 it('9. shows a free user the ad banner, and the Paywall for Follow', async () => {
   await renderApp();
   expect(screen.getByLabelText('Advertisement')).toBeVisible();
 
-  await press('Add circle');
+  await pressButton('Add circle');
   await runAction(() =>
     fireEvent(screen.getByLabelText('Follow my location'), 'valueChange', true)
   );
 
   expect(screen.getByRole('button', { name: 'Subscribe' })).toBeVisible();
-  await press('Close');
+  await pressButton('Close');
   expect(screen.getByLabelText('Needs Premium')).toBeVisible();
-  await press('Cancel');
+  await pressButton('Cancel');
   expect(screen.getByLabelText('Advertisement')).toBeVisible();
 });

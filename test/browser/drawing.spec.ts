@@ -32,7 +32,7 @@ test('2. a red 2 km circle at the map centre has an area of 12.566 km²', async 
 test('3. a radius of 0 or 9000 km shows an error and disables Save', async ({
   app,
 }) => {
-  await app.press('Add circle');
+  await app.pressButton('Add circle');
 
   await app.fillCircleEditor({ radius: '0', unit: 'km' });
   await expect(app.getText('Enter a radius greater than 0.')).toBeVisible();
@@ -59,7 +59,7 @@ test('5. a dragged marker shows its new coordinates', async ({ app, map }) => {
   await map.longPress(MARKER_POINT);
   await map.markers.click();
   const oldCoordinates = await app.getText(COORDINATES).innerText();
-  await app.press('Close');
+  await app.pressButton('Close');
 
   await map.dragMarker(map.markers, { x: 60, y: 40 });
   await map.markers.click();
@@ -74,14 +74,14 @@ test('6. a marker turns blue, is deleted, and comes back with Undo', async ({
   await map.longPress(MARKER_POINT);
   await map.markers.click();
 
-  await app.choose('Blue');
+  await app.selectOption('Blue');
   await expect(map.markers).toHaveAttribute('data-color', SWATCH_COLORS.blue);
 
-  await app.press('Delete');
-  await app.confirm('Delete');
+  await app.pressButton('Delete');
+  await app.confirmDialog('Delete');
   await expect(map.markers).toHaveCount(0);
 
-  await app.press('Undo');
+  await app.pressButton('Undo');
   await expect(map.markers).toHaveAttribute('data-color', SWATCH_COLORS.blue);
 });
 
@@ -89,8 +89,8 @@ test('7. the Satellite style persists after a restart', async ({
   app,
   map,
 }) => {
-  await app.press('Map style');
-  await app.choose('Satellite');
+  await app.pressButton('Map style');
+  await app.selectOption('Satellite');
 
   await app.restart();
 

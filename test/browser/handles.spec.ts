@@ -62,7 +62,7 @@ test('Undo reverses a drag of the centre handle', async ({
   await page.mouse.up();
   await expect(map.circles).not.toHaveAttribute('data-lng', expectedLng);
 
-  await app.press('Undo');
+  await app.pressButton('Undo');
 
   await expect(map.circles).toHaveAttribute('data-lng', expectedLng);
 });

@@ -13,9 +13,9 @@ const TABLE = [
 ].join('\r\n');
 
 async function exportFile(app: AppDriver, format: string): Promise<string> {
-  await app.press('Export');
+  await app.pressButton('Export');
   const download = app.page.waitForEvent('download');
-  await app.press(format);
+  await app.pressButton(format);
   return readFile(await (await download).path(), 'utf8');
 }
 
@@ -25,11 +25,11 @@ test('imports a spreadsheet and exports it again', async ({ app, map }) => {
   await expect(app.getText('1 circle and 1 marker')).toBeVisible();
   await expect(app.getText('Row 5')).toBeVisible();
 
-  await app.press('Add to map');
+  await app.pressButton('Add to map');
   await expect(map.circles).toHaveAttribute('data-radius-meters', '1500');
   await expect(map.markers).toBeInViewport();
   await app.restart();
-  await app.press(/^Saved/);
+  await app.pressButton(/^Saved/);
   const text = await exportFile(app, 'CSV');
 
   expect(text).toContain('\r\n"Café Zone",48.8583,2.2945,1.5,km,');
@@ -38,9 +38,9 @@ test('imports a spreadsheet and exports it again', async ({ app, map }) => {
 
 test('adds no duplicate from its own backup', async ({ app }) => {
   await app.open({ seed: 'sample' });
-  await app.press(/^Saved/);
+  await app.pressButton(/^Saved/);
   const backup = await exportFile(app, 'Back up everything');
-  await app.press('Back');
+  await app.pressButton('Back');
 
   await pickFile(app, 'backup.geojson', backup);
 

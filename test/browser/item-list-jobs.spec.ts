@@ -31,16 +31,16 @@ test('a restaurant counts 400 customers in three delivery tiers', async ({
   await importMarkers(app, customers);
 
   await openSaved(app, "51°30'N 0°7'12\"W");
-  await app.press('Add a circle');
+  await app.pressButton('Add a circle');
   await app.fillCircleEditor({ radius: '2', label: 'Free delivery' });
-  await app.press('Save');
+  await app.pressButton('Save');
   await openSaved(app, 'free');
-  await app.press(/^Free delivery, 2 km · 80 markers inside/);
+  await app.pressButton(/^Free delivery, 2 km · 80 markers inside/);
   for (const radius of ['5', '8']) {
     await app.expandSheet();
-    await app.press('Add ring');
+    await app.pressButton('Add ring');
     await app.fillCircleEditor({ radius });
-    await app.press('Save');
+    await app.pressButton('Save');
   }
   await app.expandSheet();
 
@@ -48,12 +48,12 @@ test('a restaurant counts 400 customers in three delivery tiers', async ({
   await expect(getValue(app, '2 km to 5 km')).toHaveText('120 markers');
   await expect(getValue(app, '5 km to 8 km')).toHaveText('120 markers');
 
-  await app.press('Close');
+  await app.pressButton('Close');
   await openCoverage(app, '3 circles');
   await expect(app.getText('80 markers not covered')).toBeVisible();
-  await app.press('Export markers not covered');
+  await app.pressButton('Export markers not covered');
   const download = page.waitForEvent('download');
-  await app.press(/^CSV/);
+  await app.pressButton(/^CSV/);
   const csv = await readFile(await (await download).path(), 'utf8');
   expect(csv.match(/Customer \d+/g)!.sort()).toEqual(
     customers.slice(320).map(({ name }) => name)
@@ -82,27 +82,27 @@ test('a radio planner measures the coverage of 2,000 masts', async ({
 
   await openSaved(app, 'mast');
   await selectAll(app, '2,000 markers');
-  await app.press('Draw circles');
+  await app.pressButton('Draw circles');
   await app.getField('Radius').fill('1');
-  await app.choose('km');
-  await app.confirm('Draw circles');
-  await app.choose('Circles');
+  await app.selectOption('km');
+  await app.confirmDialog('Draw circles');
+  await app.selectOption('Circles');
   await selectAll(app, '2,000 circles');
-  await app.press('Coverage');
+  await app.pressButton('Coverage');
 
   await expect(getValue(app, 'Covered in total')).toHaveText('6,283.185 km²');
   await expect(app.getText('2 markers not covered')).toBeVisible();
 
   await openSaved(app);
-  await app.choose('Circles');
+  await app.selectOption('Circles');
   await selectAll(app, '2,000 circles');
-  await app.press('Set radius');
+  await app.pressButton('Set radius');
   await app.getField('Radius').fill('2');
-  await app.confirm('Set radius');
+  await app.confirmDialog('Set radius');
   await expect(
     app.getText('Changed the radius of 2,000 circles')
   ).toBeVisible();
-  await app.press('Coverage');
+  await app.pressButton('Coverage');
 
   await expect(app.getText('1 marker not covered')).toBeVisible();
   const lensArea = 8 * Math.acos(3 / 4) - 1.5 * Math.sqrt(7);
@@ -144,11 +144,11 @@ test('a house hunter finds where three circles overlap', async ({
   );
 
   const { zoom } = await map.getCamera();
-  await app.press('Zoom to the common area');
+  await app.pressButton('Zoom to the common area');
   await expect
     .poll(async () => (await map.getCamera()).zoom)
     .toBeGreaterThan(zoom + 1);
 
-  await app.press('Close');
+  await app.pressButton('Close');
   await expect(map.highlightedArea).toBeHidden();
 });

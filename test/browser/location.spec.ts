@@ -21,12 +21,12 @@ test('8. with location denied, My location explains why and links to the setting
 }) => {
   await app.open({ location: 'denied' });
 
-  await app.press('My location');
+  await app.pressButton('My location');
   await expect(app.getText(/Ringmark needs your location/)).toBeVisible();
   await expect(map.userLocation).toHaveCount(0);
 
   page.once('dialog', (systemSettings) => systemSettings.accept());
-  await app.confirm('Open settings');
+  await app.confirmDialog('Open settings');
   await expect(map.userLocation).toBeVisible();
 });
 
@@ -51,9 +51,9 @@ test('11. fill turns off for a subscriber; after expiry it returns and Follow is
 }) => {
   await app.open({ entitlement: 'active' });
   await addFollowingCircle(app);
-  await app.press('Settings');
+  await app.pressButton('Settings');
   await page.getByRole('switch', { name: 'Circle fill' }).click();
-  await app.press('Back');
+  await app.pressButton('Back');
   await expect(map.circles).toHaveAttribute('fill', TRANSPARENT_RED);
   await expect(map.circles).toHaveAttribute('stroke', SWATCH_COLORS.red);
 
@@ -82,7 +82,7 @@ test('12. offline, saved circles draw and the tile banner shows', async ({
 test('My location centres the map and shows the dot', async ({ app, map }) => {
   await app.open();
 
-  await app.press('My location');
+  await app.pressButton('My location');
 
   await expect(map.userLocation).toBeVisible();
   await expect
@@ -135,14 +135,14 @@ test('drawing, editing and locating send no network request', async ({
   page.on('websocket', (socket) => requestUrls.push(socket.url()));
 
   await map.longPress({ x: 150, y: 300 });
-  await app.press('My location');
+  await app.pressButton('My location');
   await addFollowingCircle(app);
   await moveSimulatedPosition(page, NEXT_POSITION);
   await app.tapMap();
-  await app.press('Move to my location');
-  await app.press('Edit');
+  await app.pressButton('Move to my location');
+  await app.pressButton('Edit');
   await app.fillCircleEditor({ radius: '3', label: 'Home' });
-  await app.press('Save');
+  await app.pressButton('Save');
 
   await expect(map.circles).toHaveAttribute('data-radius-meters', '3000');
   expect(requestUrls).toEqual([]);
@@ -157,7 +157,7 @@ test('a wide window has buttons that move the simulated position', async ({
   await app.open({ entitlement: 'active' });
   await addFollowingCircle(app);
 
-  await app.press(/^East 500 m$/i);
+  await app.pressButton(/^East 500 m$/i);
 
   await expectCenter(map.circles, NEXT_POSITION);
   await expect(map.root).toHaveJSProperty('clientWidth', 390);

@@ -6,16 +6,16 @@ test('Delete all removes 100,000 items, and Undo restores them', async ({
   app,
 }) => {
   const getConfirmationText = async () => {
-    await app.press('Delete all circles and markers');
+    await app.pressButton('Delete all circles and markers');
     return app.getText(/will be removed/).innerText();
   };
   await app.open({ seed: 'large' });
-  await app.press('Settings');
+  await app.pressButton('Settings');
   const expectedText = await getConfirmationText();
   const counts = expectedText.replaceAll(',', '').match(/\d+/g)!.map(Number);
   expect(counts[0] + counts[1]).toBe(100_000);
 
-  await app.confirm('Delete all');
+  await app.confirmDialog('Delete all');
   await app.getButton('Undo').click({ timeout: LARGE_CHANGE_TIMEOUT_MS });
 
   expect(await getConfirmationText()).toBe(expectedText);
@@ -23,9 +23,9 @@ test('Delete all removes 100,000 items, and Undo restores them', async ({
 
 test('Delete all is permanent after a restart', async ({ app }) => {
   await app.open({ seed: 'sample' });
-  await app.press('Settings');
-  await app.press('Delete all circles and markers');
-  await app.confirm('Delete all');
+  await app.pressButton('Settings');
+  await app.pressButton('Delete all circles and markers');
+  await app.confirmDialog('Delete all');
 
   await app.restart({ seed: undefined });
 
@@ -47,7 +47,7 @@ test.describe('on a German device', () => {
   test('a new circle is in km, with German separators', async ({ app }) => {
     await app.open();
 
-    await app.press('Add circle');
+    await app.pressButton('Add circle');
     await app.getField('Radius').fill('20,5');
 
     await expect(app.getText('Area 1.320,254 km²')).toBeVisible();

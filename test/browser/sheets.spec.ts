@@ -13,7 +13,7 @@ async function swipe(page: Page, target: Locator, offsetY: number) {
 test.beforeEach(({ app }) => app.open({ seed: 'sample' }));
 
 test('pulling a sheet up shows its details', async ({ app, page }) => {
-  await app.press('Marker, Purple');
+  await app.pressButton('Marker, Purple');
 
   await swipe(page, app.getText('Purple · inside Delivery zone'), -400);
 
@@ -21,7 +21,7 @@ test('pulling a sheet up shows its details', async ({ app, page }) => {
 });
 
 test('swiping a sheet down closes it', async ({ app, page }) => {
-  await app.press('Marker, Purple');
+  await app.pressButton('Marker, Purple');
 
   await swipe(page, app.getText('Purple · inside Delivery zone'), 280);
 
@@ -32,7 +32,7 @@ test('swiping the editor down asks before it discards typed text', async ({
   app,
   page,
 }) => {
-  await app.press('Add circle');
+  await app.pressButton('Add circle');
   await app.getField('Label').fill('Depot');
 
   await swipe(page, app.getText('New circle'), 200);
@@ -56,7 +56,7 @@ test('with reduced motion, a zoom has no frames in between', async ({
     }).observe(root, { attributeFilter: ['data-viewport'] });
   });
 
-  await app.press('Zoom in');
+  await app.pressButton('Zoom in');
 
   await expect(page.locator('body')).toHaveAttribute(
     'data-zooms',

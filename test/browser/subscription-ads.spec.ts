@@ -15,7 +15,7 @@ test('shows the banner that an operator uploads', async ({
   await page.goto(`${apiUrl}/admin/`);
   await page.getByLabel('E-mail').fill('operator@example.com');
   await page.getByLabel('Password').fill('ringmark-development');
-  await app.press('Sign in');
+  await app.pressButton('Sign in');
   await page.getByRole('link', { name: 'Banners' }).click();
   await page.getByLabel('Image', { exact: true }).setInputFiles({
     name: 'banner.png',
@@ -26,7 +26,7 @@ test('shows the banner that an operator uploads', async ({
   await page
     .getByLabel('Link', { exact: true })
     .fill('https://example.com/bakery');
-  await app.press('Upload banner');
+  await app.pressButton('Upload banner');
   await expect(app.getText('The banner is live in the app.')).toBeVisible();
 
   const adRequest = page.waitForRequest(`${apiUrl}/ads`);

@@ -7,15 +7,15 @@ test('9. a free user sees the ad banner, and Follow opens the Paywall', async ({
   await app.open();
   await expect(page.getByLabel('Advertisement')).toBeVisible();
 
-  await app.press('Add circle');
+  await app.pressButton('Add circle');
   await page.getByRole('switch', { name: 'Follow my location' }).click();
 
   await expect(app.getButton('Subscribe')).toBeVisible();
-  await app.press('Close');
+  await app.pressButton('Close');
   await expect(
     page.getByRole('switch', { name: 'Follow my location' })
   ).not.toBeChecked();
-  await app.press('Cancel');
+  await app.pressButton('Cancel');
   await expect(page.getByLabel('Advertisement')).toBeVisible();
 });
 
@@ -31,7 +31,7 @@ test('serves the entitlement option with no request to a server', async ({
   });
 
   await app.open({ entitlement: 'grace' });
-  await app.press('Settings');
+  await app.pressButton('Settings');
 
   await expect(app.getText('Premium, grace period')).toBeVisible();
   expect(foreignUrls).toEqual([]);

@@ -11,13 +11,13 @@ const getAdSlot = (page: Page) => page.getByLabel('Advertisement');
 
 async function openPaywall(app: AppDriver, apiUrl: string): Promise<void> {
   await app.open({ entitlement: undefined, apiUrl, ads: 'fake' });
-  await app.press('Settings');
-  await app.press(/^Free plan/);
+  await app.pressButton('Settings');
+  await app.pressButton(/^Free plan/);
 }
 
 async function openPopup(app: AppDriver, buttonName: string): Promise<Page> {
   const popup = app.page.waitForEvent('popup');
-  await app.press(buttonName);
+  await app.pressButton(buttonName);
   return popup;
 }
 
@@ -36,21 +36,21 @@ test('buys Premium from the Circle Editor and returns to its draft', async ({
 }) => {
   const email = createEmail();
   await app.open({ entitlement: undefined, apiUrl });
-  await app.press('Add circle');
+  await app.pressButton('Add circle');
   await app.fillCircleEditor({ radius: '7.5', label: 'Draft' });
   await page.getByRole('switch', { name: 'Follow my location' }).click();
-  await app.choose('Monthly');
+  await app.selectOption('Monthly');
   await app.getField('E-mail').fill(email);
 
   await checkOut(app, 'Approve');
 
   await expect(app.getText(email)).toBeVisible();
-  await app.press('Continue');
+  await app.pressButton('Continue');
   await expect(app.getField('Radius')).toHaveValue('7.5');
   await expect(app.getField('Label')).toHaveValue('Draft');
   await app.restart();
   await expect(getAdSlot(page)).toHaveCount(0);
-  await app.press('Settings');
+  await app.pressButton('Settings');
   await expect(app.getText(/^Monthly plan, active until/)).toBeVisible();
 });
 
@@ -64,16 +64,16 @@ test('restores on a second install with the corrected e-mail', async ({
   await openPaywall(app, apiUrl);
   await app.getField('E-mail').fill(createEmail());
   await checkOut(app, 'Approve');
-  await app.press('Change e-mail');
+  await app.pressButton('Change e-mail');
   await app.getField('E-mail').fill(email);
-  await app.press('Save e-mail');
+  await app.pressButton('Save e-mail');
   await expect(app.getText(email)).toBeVisible();
 
   const secondApp = new AppDriver(await browser.newPage());
   await openPaywall(secondApp, apiUrl);
-  await secondApp.press('Restore');
+  await secondApp.pressButton('Restore');
   await secondApp.getField('E-mail').last().fill(email.toUpperCase());
-  await secondApp.press('Send code');
+  await secondApp.pressButton('Send code');
   await expect(secondApp.getField('Code')).toBeVisible();
   const outbox = await request.get(`${apiUrl}/dev/outbox`, {
     params: { email },
@@ -138,7 +138,7 @@ test('lapses after the subscription expires on the management page', async ({
 }) => {
   await openPaywall(app, apiUrl);
   await checkOut(app, 'Approve');
-  await app.press('Continue');
+  await app.pressButton('Continue');
 
   const management = await openPopup(app, 'Manage or restore');
   await management.getByRole('button', { name: 'Expire' }).click();

@@ -7,7 +7,7 @@ const KEYBOARD_HEIGHT = 336;
 
 async function openEditor(app: AppDriver, entitlement = 'none'): Promise<void> {
   await app.open({ seed: 'sample', entitlement });
-  await app.press('Add circle');
+  await app.pressButton('Add circle');
   await expect(app.getButton('Save')).toBeVisible();
 }
 
@@ -25,14 +25,14 @@ defineScreenState(
   async ({ app }) => {
     await app.open({ seed: 'sample' });
     await app.tapMap({ lat: 37.79, lng: -122.245 });
-    await app.press('Edit');
+    await app.pressButton('Edit');
   },
   { isMain: true }
 );
 
 defineScreenState('editor-my-location', async ({ app }) => {
   await openEditor(app);
-  await app.choose('My location');
+  await app.selectOption('My location');
 });
 
 defineScreenState('editor-follow-on', async ({ app, page }) => {
@@ -63,14 +63,14 @@ defineScreenState('editor-coordinate-errors', async ({ app }) => {
 
 defineScreenState('editor-swapped-pair', async ({ app }) => {
   await openEditor(app);
-  await app.choose('Coordinates');
+  await app.selectOption('Coordinates');
   await app.getField('Latitude').fill('151.14, -33.95');
 });
 
 // A browser shows no keyboard, so the window shrinks by the height of one.
 defineScreenState('editor-keyboard-open', async ({ app, page }) => {
   await openEditor(app);
-  await app.choose('Coordinates');
+  await app.selectOption('Coordinates');
   await app.getField('Latitude').fill('91');
   await page.setViewportSize({ width: 390, height: 844 - KEYBOARD_HEIGHT });
   await expect(app.getButton('Save')).toBeInViewport();

@@ -52,9 +52,9 @@ defineScreenState(
 
 defineScreenState('import-column-choice', async ({ app, page }) => {
   await openFile(app, AMBIGUOUS_TABLE, 'Choose the columns');
-  await app.press('Latitude column: Choose');
+  await app.pressButton('Latitude column: Choose');
   await page.getByRole('radio', { name: 'Pickup lat' }).click();
-  await app.press('Latitude column: Pickup lat');
+  await app.pressButton('Latitude column: Pickup lat');
 });
 
 defineScreenState('import-ambiguous-unit', ({ app }) =>
@@ -89,7 +89,7 @@ defineScreenState(
 
 defineScreenState('import-done', async ({ app }) => {
   await openFile(app, CLEAN_TABLE, '1 circle and 3 markers');
-  await app.press('Add to map');
+  await app.pressButton('Add to map');
   await expect(app.getButton('Undo')).toBeVisible();
 });
 
@@ -97,8 +97,8 @@ defineScreenState(
   'export',
   async ({ app }) => {
     await app.open({ seed: 'sample' });
-    await app.press(/^Saved/);
-    await app.press('Export');
+    await app.pressButton(/^Saved/);
+    await app.pressButton('Export');
     await expect(app.getButton('Back up everything')).toBeVisible();
   },
   { isMain: true }

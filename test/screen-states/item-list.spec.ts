@@ -34,13 +34,13 @@ defineScreenState(
 
 defineScreenState('saved-sort-dialog', async ({ app }) => {
   await openSampleList(app);
-  await app.press('Sort by: Newest');
+  await app.pressButton('Sort by: Newest');
 });
 
 defineScreenState('saved-by-distance', async ({ app }) => {
   await openSampleList(app);
-  await app.press('Sort by: Newest');
-  await app.choose('Distance');
+  await app.pressButton('Sort by: Newest');
+  await app.selectOption('Distance');
 });
 
 defineScreenState('saved-one-spot', async ({ app, page }) => {
@@ -72,7 +72,7 @@ defineScreenState(
   'saved-selection',
   async ({ app, page }) => {
     await openSampleList(app);
-    await app.press('Select');
+    await app.pressButton('Select');
     await page.getByRole('checkbox', { name: /^Delivery zone/ }).click();
     await page.getByRole('checkbox', { name: /^Walk-in range/ }).click();
   },
@@ -93,7 +93,7 @@ for (const [name, buttonName] of Object.entries(DIALOG_BUTTONS)) {
     async ({ app, page }) => {
       await openSampleList(app);
       await selectAll(app, '3 circles');
-      await app.press(buttonName);
+      await app.pressButton(buttonName);
       await expect(page.getByRole('dialog')).toBeVisible();
     },
     { isMain: name === 'recolor' || name === 'draw-circles' }
@@ -110,7 +110,7 @@ async function openOverlap(app: AppDriver): Promise<void> {
   });
   await openSaved(app, 'zone');
   await selectAll(app, '2 circles');
-  await app.press('Coverage');
+  await app.pressButton('Coverage');
   await expect(app.map.highlightedArea).toBeVisible();
 }
 

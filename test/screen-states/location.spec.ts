@@ -23,7 +23,7 @@ for (const { name, location, text } of LOCATION_STATES) {
     name,
     async ({ app }) => {
       await app.open({ seed: 'sample', location });
-      await app.press('My location');
+      await app.pressButton('My location');
       await expect(app.getText(text)).toBeVisible();
     },
     { isMain: location === 'denied' }

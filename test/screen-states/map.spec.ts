@@ -28,7 +28,7 @@ defineScreenState(
   'map-style-picker',
   async ({ app }) => {
     await app.open({ seed: 'sample' });
-    await app.press('Map style');
+    await app.pressButton('Map style');
   },
   { isMain: true }
 );
@@ -37,8 +37,8 @@ for (const style of ['Satellite', 'Terrain']) {
   defineScreenState(`map-${style.toLowerCase()}`, async ({ app }) => {
     await app.open({ seed: 'sample' });
     await app.addCircle({ radius: '5', color: 'Black' });
-    await app.press('Map style');
-    await app.choose(style);
+    await app.pressButton('Map style');
+    await app.selectOption(style);
   });
 }
 

@@ -8,7 +8,7 @@ const LICENCES = 'Open-source licences';
 
 async function openSettings(app: AppDriver, entitlement = 'none') {
   await app.open({ seed: 'sample', entitlement });
-  await app.press('Settings');
+  await app.pressButton('Settings');
   await expect(app.getButton(DELETE_ALL)).toBeVisible();
 }
 
@@ -26,15 +26,15 @@ defineScreenState(
   'settings-delete-all',
   async ({ app }) => {
     await openSettings(app);
-    await app.press(DELETE_ALL);
+    await app.pressButton(DELETE_ALL);
   },
   { isMain: true }
 );
 
 defineScreenState('settings-deleted', async ({ app }) => {
   await openSettings(app);
-  await app.press(DELETE_ALL);
-  await app.confirm('Delete all');
+  await app.pressButton(DELETE_ALL);
+  await app.confirmDialog('Delete all');
 });
 
 defineScreenState(
@@ -50,13 +50,13 @@ defineScreenState(
   'licences',
   async ({ app }) => {
     await openSettings(app);
-    await app.press(LICENCES);
+    await app.pressButton(LICENCES);
   },
   { isMain: true }
 );
 
 defineScreenState('licences-text', async ({ app }) => {
   await openSettings(app);
-  await app.press(LICENCES);
-  await app.press(/^abort-controller/);
+  await app.pressButton(LICENCES);
+  await app.pressButton(/^abort-controller/);
 });

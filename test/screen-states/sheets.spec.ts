@@ -13,7 +13,7 @@ async function openCircleSheet(app: AppDriver): Promise<void> {
 
 async function openMarkerSheet(app: AppDriver): Promise<void> {
   await app.open({ seed: 'sample' });
-  await app.press('Marker, Purple');
+  await app.pressButton('Marker, Purple');
   await expect(app.getButton('Add circle here')).toBeVisible();
 }
 
@@ -48,14 +48,14 @@ for (const [name, fields] of Object.entries(CIRCLES)) {
 
 defineScreenState('circle-sheet-copied', async ({ app }) => {
   await openCircleSheet(app);
-  await app.press('Copy coordinates');
+  await app.pressButton('Copy coordinates');
 });
 
 defineScreenState(
   'circle-sheet-delete',
   async ({ app }) => {
     await openCircleSheet(app);
-    await app.press('Delete');
+    await app.pressButton('Delete');
   },
   { isMain: true }
 );
@@ -63,9 +63,9 @@ defineScreenState(
 async function addRing(app: AppDriver): Promise<void> {
   await openCircleSheet(app);
   await app.expandSheet();
-  await app.press('Add ring');
+  await app.pressButton('Add ring');
   await app.fillCircleEditor({ radius: '20', color: 'Orange' });
-  await app.press('Save');
+  await app.pressButton('Save');
 }
 
 defineScreenState('circle-sheet-rings', async ({ app }) => {
@@ -76,7 +76,7 @@ defineScreenState('circle-sheet-rings', async ({ app }) => {
 defineScreenState('circle-sheet-ring-moved', async ({ app, map }) => {
   await addRing(app);
   await map.pan({ x: 30, y: 20 });
-  await app.press('Move here');
+  await app.pressButton('Move here');
   await expect(app.getButton('Bring the other ring along')).toBeVisible();
 });
 
@@ -86,7 +86,7 @@ defineScreenState('marker-sheet', ({ app }) => openMarkerSheet(app), {
 
 defineScreenState('marker-sheet-copied', async ({ app }) => {
   await openMarkerSheet(app);
-  await app.press('Copy coordinates');
+  await app.pressButton('Copy coordinates');
 });
 
 defineScreenState('marker-sheet-expanded', async ({ app }) => {
@@ -97,7 +97,7 @@ defineScreenState('marker-sheet-expanded', async ({ app }) => {
 async function typeMarkerLabel(app: AppDriver): Promise<void> {
   await openMarkerSheet(app);
   await app.expandSheet();
-  await app.press('Edit label');
+  await app.pressButton('Edit label');
   await app.getField('Label').fill(LONG_LABEL);
 }
 
@@ -107,11 +107,11 @@ defineScreenState('marker-sheet-label-dialog', ({ app }) =>
 
 defineScreenState('marker-sheet-long-label', async ({ app }) => {
   await typeMarkerLabel(app);
-  await app.confirm('Save');
-  await app.press('Show less');
+  await app.confirmDialog('Save');
+  await app.pressButton('Show less');
 });
 
 defineScreenState('marker-sheet-delete', async ({ app }) => {
   await openMarkerSheet(app);
-  await app.press('Delete');
+  await app.pressButton('Delete');
 });

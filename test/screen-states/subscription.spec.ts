@@ -16,7 +16,7 @@ async function openPaywall(
   options?: PreviewOptions
 ): Promise<void> {
   await app.open(options);
-  await app.press(/See plans/);
+  await app.pressButton(/See plans/);
 }
 
 async function subscribe(
@@ -26,25 +26,25 @@ async function subscribe(
 ): Promise<void> {
   await openPaywall(app, { checkout });
   await app.getField('E-mail').fill(email);
-  await app.press('Subscribe');
+  await app.pressButton('Subscribe');
 }
 
 async function openRestore(app: AppDriver): Promise<void> {
   await app.open();
-  await app.press('Settings');
-  await app.press('Manage or restore');
+  await app.pressButton('Settings');
+  await app.pressButton('Manage or restore');
 }
 
 async function requestCode(app: AppDriver): Promise<void> {
   await openRestore(app);
   await app.getField('E-mail').fill(EMAIL);
-  await app.press('Send code');
+  await app.pressButton('Send code');
 }
 
 async function redeemCode(app: AppDriver, code: string): Promise<void> {
   await requestCode(app);
   await app.getField('Code').fill(code);
-  await app.press('Restore');
+  await app.pressButton('Restore');
 }
 
 defineScreenState('paywall-loading', ({ app }) =>
@@ -82,7 +82,7 @@ defineScreenState('paywall-success-no-email', ({ app }) =>
 
 defineScreenState('paywall-change-email', async ({ app }) => {
   await subscribe(app, 'approved');
-  await app.press('Change e-mail');
+  await app.pressButton('Change e-mail');
 });
 
 // A browser shows no keyboard, so the window shrinks by the height of one.
@@ -105,7 +105,7 @@ defineScreenState('restore-wrong-code', async ({ app }) => {
 
 defineScreenState('restore-nothing-in-store', async ({ app }) => {
   await openRestore(app);
-  await app.press(/^Restore from the store/);
+  await app.pressButton(/^Restore from the store/);
   await expect(app.getText(/^This store account has no/)).toBeVisible();
 });
 

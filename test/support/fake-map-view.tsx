@@ -1,14 +1,14 @@
 import { useImperativeHandle, useLayoutEffect } from 'react';
 import { View } from 'react-native';
 
-import type { MapViewProps } from '@/features/map/domain/map-view';
+import type { MapAdapterProps } from '@/features/map/domain/map-view';
 import type { Camera } from '@/features/map/domain/models/viewport';
 import type { MapViewComponent } from '@/features/map/presentation/map-view-component';
 
 export interface FakeMap {
   readonly MapView: MapViewComponent;
   /** The props of the latest render. */
-  props: MapViewProps;
+  props: MapAdapterProps;
   renderCount: number;
   /** Each camera that the app moved to, oldest first. */
   readonly cameraMoves: Camera[];
@@ -26,7 +26,7 @@ export function createFakeMap(): FakeMap {
     },
   } as FakeMap;
 
-  function recordRender(props: MapViewProps) {
+  function recordRender(props: MapAdapterProps) {
     map.props = props;
     map.renderCount += 1;
   }

@@ -18,7 +18,7 @@ export const positionArbitrary: fc.Arbitrary<LatLng> = fc.record({
   lng: createDegreesArbitrary(180),
 });
 
-export interface ItemCloud {
+export interface ItemDataset {
   readonly center: LatLng;
   readonly spreadMeters: number;
   readonly items: MapItem[];
@@ -27,7 +27,7 @@ export interface ItemCloud {
 }
 
 /** Markers and circles of mixed radii, 100 m to a whole globe across. */
-export const itemCloudArbitrary: fc.Arbitrary<ItemCloud> = fc
+export const itemDatasetArbitrary: fc.Arbitrary<ItemDataset> = fc
   .record({
     center: positionArbitrary,
     spreadMeters: fc.constantFrom(100, 2e4, 1e6, 2e7),

@@ -1,5 +1,3 @@
-import { randomUUID } from 'node:crypto';
-
 import {
   createSimulatedLocation,
   type SimulatedLocationOptions,
@@ -56,6 +54,7 @@ function createFakes(options: AppOptions) {
 export async function renderApp(options: AppOptions = {}) {
   const fakes = createFakes(options);
   const { map, storage } = fakes;
+  const { appVersion, locale, generateId } = createTestCore();
   const adapters: Adapters = {
     storage,
     MapView: map.MapView,
@@ -63,12 +62,13 @@ export async function renderApp(options: AppOptions = {}) {
     networkMonitor: fakes.network,
     fileAccess: fakes.fileAccess,
     subscription: fakes.subscription,
-    locale: options.locale ?? createTestCore().locale,
-    generateId: randomUUID,
+    appVersion,
+    locale: options.locale ?? locale,
+    generateId,
   };
   const emitAppState = mockAppState();
 
-  async function launch(initialUrl = '/') {
+  async function launchApp(initialUrl = '/') {
     renderRouter('src/app', {
       initialUrl,
       wrapper: ({ children }) => (
@@ -86,7 +86,7 @@ export async function renderApp(options: AppOptions = {}) {
     ...options.settings,
   });
   await options.prepare?.(fakes);
-  await launch(options.url);
+  await launchApp(options.url);
 
   return {
     ...fakes,
@@ -105,7 +105,7 @@ export async function renderApp(options: AppOptions = {}) {
     async restart() {
       screen.unmount();
       jest.clearAllTimers();
-      await launch();
+      await launchApp();
     },
   };
 }

@@ -5,8 +5,8 @@ import type { ReactTestInstance } from 'react-test-renderer';
 import { CoreContext, type CoreServices } from '@/core/context/core-context';
 import { createTranslate } from '@/core/i18n/translate';
 import type {
+  MapAdapterProps,
   MapViewHandle,
-  MapViewProps,
 } from '@/features/map/domain/map-view';
 import type { Camera } from '@/features/map/domain/models/viewport';
 
@@ -73,7 +73,7 @@ export async function advanceTime(durationMs: number): Promise<void> {
 
 /** Renders `GoogleMapView` under fake timers, by default until it is ready. */
 export async function renderGoogleMap(
-  overrides: Partial<MapViewProps> = {},
+  overrides: Partial<MapAdapterProps> = {},
   { isReady = true } = {}
 ) {
   jest.useFakeTimers();
@@ -96,7 +96,7 @@ export async function renderGoogleMap(
       'react-native-maps/src/specs/NativeAirMapsModule'
     ).default.getCamera as jest.Mock,
   };
-  let props: MapViewProps = {
+  let props: MapAdapterProps = {
     initialCamera: INITIAL_CAMERA,
     mapStyle: 'normal',
     padding: NO_PADDING,
@@ -137,7 +137,10 @@ export async function renderGoogleMap(
     moveCamera: (camera: Camera, durationMs: number) =>
       ref.current!.moveCamera(camera, durationMs),
     /** `onCommit` runs in an effect of the commit that applies `changes`. */
-    async updateProps(changes: Partial<MapViewProps>, onCommit?: () => void) {
+    async updateProps(
+      changes: Partial<MapAdapterProps>,
+      onCommit?: () => void
+    ) {
       props = { ...props, ...changes };
       screen.rerender(<Parent onCommit={onCommit} />);
       await advanceTime(0);

@@ -8,6 +8,7 @@ import { createNotificationStore } from '@/core/notifications/notification-store
 export function createTestCore(): CoreServices {
   const separators = { decimal: '.', grouping: ',' };
   return {
+    appVersion: '3.2.1',
     locale: { languageTag: 'en-US', regionCode: 'US', separators },
     translate: createTranslate(separators),
     notificationStore: createNotificationStore(),

@@ -13,30 +13,30 @@ export async function runAction(action: () => unknown): Promise<void> {
   await advanceTime();
 }
 
-export async function press(name: string | RegExp): Promise<void> {
+export async function pressButton(name: string | RegExp): Promise<void> {
   fireEvent.press(screen.getByRole('button', { name }));
   await advanceTime();
 }
 
 /** Picks a segment, swatch or map style. */
-export async function choose(name: string): Promise<void> {
+export async function selectOption(name: string): Promise<void> {
   fireEvent.press(screen.getByRole('radio', { name }));
   await advanceTime();
 }
 
-export async function toggle(name: string): Promise<void> {
+export async function toggleSwitch(name: string): Promise<void> {
   const control = screen.getByLabelText(name);
   fireEvent(control, 'valueChange', !(control.props.value ?? control.props.on));
   await advanceTime();
 }
 
-export async function fill(label: string, text: string): Promise<void> {
+export async function fillField(label: string, text: string): Promise<void> {
   fireEvent.changeText(screen.getByLabelText(label), text);
   await advanceTime();
 }
 
 /** Presses a button of the open dialog. */
-export async function confirm(name: string): Promise<void> {
+export async function confirmDialog(name: string): Promise<void> {
   fireEvent.press(
     within(screen.getByTestId('dialog')).getByRole('button', { name })
   );

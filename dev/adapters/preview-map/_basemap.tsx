@@ -1,7 +1,7 @@
 import { memo, type ReactNode } from 'react';
 
 import type { Point } from '@/core/geo/mercator';
-import { useTheme } from '@/core/theme/theme';
+import { useAppTheme } from '@/core/theme/theme';
 import { FONT_FAMILIES } from '@/core/theme/typography';
 import {
   getScreenPoint,
@@ -38,7 +38,7 @@ export const Basemap = memo(function Basemap({
   viewport,
   mapStyle,
 }: BasemapProps): ReactNode {
-  const colors = (useTheme().isDark ? DARK_COLORS : LIGHT_COLORS)[mapStyle];
+  const colors = (useAppTheme().isDark ? DARK_COLORS : LIGHT_COLORS)[mapStyle];
   const { width, height } = viewport.size;
 
   function drawBasemap(canvas: HTMLCanvasElement | null): void {

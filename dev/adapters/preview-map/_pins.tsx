@@ -2,9 +2,9 @@ import { getPinSvg, PIN_SIZE, SELECTED_PIN_SCALE } from '@assets/artwork';
 import type { CSSProperties, ReactNode } from 'react';
 
 import { useTranslate } from '@/core/i18n/use-translate';
-import { useTheme } from '@/core/theme/theme';
+import { useAppTheme } from '@/core/theme/theme';
 import { ClusterBadge } from '@/features/map/data/google-map-view/cluster-badge';
-import type { MapViewProps } from '@/features/map/domain/map-view';
+import type { MapAdapterProps } from '@/features/map/domain/map-view';
 import {
   getScreenPoint,
   type Viewport,
@@ -23,12 +23,12 @@ const BUTTON_STYLE: CSSProperties = {
 interface PinsProps {
   readonly viewport: Viewport;
   readonly drag?: MarkerDrag;
-  readonly mapProps: MapViewProps;
+  readonly mapProps: MapAdapterProps;
 }
 
 export function Pins({ viewport, drag, mapProps }: PinsProps): ReactNode {
   const t = useTranslate();
-  const { sizes } = useTheme();
+  const { sizes } = useAppTheme();
 
   const clusters = mapProps.clusters.map((cluster) => {
     const { x, y } = getScreenPoint(viewport, cluster.position);

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { getCircleOutline } from '@/core/geo/circle-outline';
 import type { LatLng } from '@/core/geo/lat-lng';
 import { getMetersPerDp } from '@/core/geo/mercator';
-import { useTheme } from '@/core/theme/theme';
+import { useAppTheme } from '@/core/theme/theme';
 import type {
   AreaOverlay,
   CircleOverlay,
@@ -28,7 +28,7 @@ export function Shapes({
   highlightedArea,
   userPosition,
 }: ShapesProps): ReactNode {
-  const { colors, sizes } = useTheme();
+  const { colors, sizes } = useAppTheme();
   const traceRing = createRingTracer(viewport);
   const userPoint = userPosition && getScreenPoint(viewport, userPosition);
 

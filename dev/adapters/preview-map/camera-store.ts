@@ -2,7 +2,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { normalizeLongitude } from '@/core/geo/lat-lng';
 import { MAX_MERCATOR_LATITUDE } from '@/core/geo/mercator';
-import type { MapViewProps } from '@/features/map/domain/map-view';
+import type { MapAdapterProps } from '@/features/map/domain/map-view';
 import {
   applyLayout,
   type Camera,
@@ -26,7 +26,9 @@ interface CameraState {
 
 export type CameraStore = StoreApi<CameraState>;
 
-export function createCameraStore(getProps: () => MapViewProps): CameraStore {
+export function createCameraStore(
+  getProps: () => MapAdapterProps
+): CameraStore {
   let timer: ReturnType<typeof setTimeout> | undefined;
   let isMoving = false;
 

@@ -2,7 +2,7 @@ import { type DOMAttributes, type MouseEvent, useRef, useState } from 'react';
 
 import type { LatLng } from '@/core/geo/lat-lng';
 import type { Point } from '@/core/geo/mercator';
-import type { MapViewProps } from '@/features/map/domain/map-view';
+import type { MapAdapterProps } from '@/features/map/domain/map-view';
 import type { Marker } from '@/features/map/domain/models/map-item';
 import {
   clampZoom,
@@ -27,7 +27,7 @@ type GestureKind = 'tap' | 'pan' | 'longPress';
 
 export function useGestures(
   store: CameraStore,
-  getProps: () => MapViewProps
+  getProps: () => MapAdapterProps
 ): { handlers: DOMAttributes<HTMLElement>; drag?: MarkerDrag } {
   const [drag, setDrag] = useState<MarkerDrag>();
   const gestureKind = useRef<GestureKind>('tap');

@@ -1,12 +1,12 @@
 import { Slot } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { MapScreen } from '@/features/map/presentation/screens/map-screen';
+import { HomeScreen } from '@/features/map/presentation/screens/home-screen';
 
 export default function MapLayout(): ReactNode {
   return (
-    <MapScreen>
+    <HomeScreen>
       <Slot />
-    </MapScreen>
+    </HomeScreen>
   );
 }

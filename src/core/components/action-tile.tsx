@@ -3,12 +3,12 @@ import type { ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
 import { createStyles } from '@/core/theme/create-styles';
-import { useTheme } from '@/core/theme/theme';
+import { useAppTheme } from '@/core/theme/theme';
 
 import { AppText } from './app-text';
 import { BUTTON_COLORS, type ButtonTone } from './button';
-import { Icon } from './icon';
 import { Spinner } from './spinner';
+import { ThemedIcon } from './themed-icon';
 import { Touchable } from './touchable';
 
 interface ActionTileProps {
@@ -30,7 +30,7 @@ export function ActionTile({
   isDisabled,
 }: ActionTileProps): ReactNode {
   const styles = useStyles();
-  const { colors, sizes } = useTheme();
+  const { colors, sizes } = useAppTheme();
   const { fontScale } = useWindowDimensions();
   const { background, text } = BUTTON_COLORS[tone];
 
@@ -48,7 +48,7 @@ export function ActionTile({
         },
       ]}
     >
-      {isBusy ? <Spinner /> : <Icon icon={icon} color={text} />}
+      {isBusy ? <Spinner /> : <ThemedIcon icon={icon} color={text} />}
       <AppText variant="small" color={text} style={styles.label}>
         {label}
       </AppText>

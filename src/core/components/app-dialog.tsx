@@ -4,7 +4,7 @@ import { Dialog } from 'react-native-paper';
 
 import { useAppSize } from '@/core/theme/app-size';
 import { createStyles } from '@/core/theme/create-styles';
-import { useTheme } from '@/core/theme/theme';
+import { useAppTheme } from '@/core/theme/theme';
 
 import { AppText } from './app-text';
 
@@ -26,7 +26,7 @@ export function AppDialog({
   actions,
 }: AppDialogProps): ReactNode {
   const styles = useStyles();
-  const { sizes, spacing } = useTheme();
+  const { sizes, spacing } = useAppTheme();
   const appSize = useAppSize();
   const [availableHeight, setAvailableHeight] = useState(appSize.height);
   // Paper's iOS surface is two views, on which percentages resolve wrongly.

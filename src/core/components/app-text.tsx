@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { Text, type TextProps } from 'react-native';
 
 import type { ColorName } from '@/core/theme/palette';
-import { useTheme } from '@/core/theme/theme';
+import { useAppTheme } from '@/core/theme/theme';
 import type { TextVariant } from '@/core/theme/typography';
 
 interface AppTextProps extends TextProps {
@@ -16,7 +16,7 @@ export function AppText({
   style,
   ...textProps
 }: AppTextProps): ReactNode {
-  const { typography, colors } = useTheme();
+  const { typography, colors } = useAppTheme();
   return (
     <Text
       style={[typography[variant], { color: colors[color] }, style]}

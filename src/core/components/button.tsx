@@ -5,7 +5,7 @@ import { Button as PaperButton } from 'react-native-paper';
 
 import { createStyles } from '@/core/theme/create-styles';
 import type { ColorName } from '@/core/theme/palette';
-import { useTheme } from '@/core/theme/theme';
+import { useAppTheme } from '@/core/theme/theme';
 
 import { Spinner } from './spinner';
 
@@ -43,7 +43,7 @@ export function Button({
   isBusy = false,
   style,
 }: ButtonProps): ReactNode {
-  const { colors, sizes, radii } = useTheme();
+  const { colors, sizes, radii } = useAppTheme();
   const styles = useStyles();
   const colorNames = tone === 'plain' ? undefined : BUTTON_COLORS[tone];
 

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { createStyles } from '@/core/theme/create-styles';
 
-import { Icon } from './icon';
+import { ThemedIcon } from './themed-icon';
 
 /** Decorative: the row around it carries `aria-checked`. */
 export function CheckMark({
@@ -15,7 +15,9 @@ export function CheckMark({
   const styles = useStyles();
   return (
     <View style={[styles.ring, isChecked && styles.checked]}>
-      {isChecked && <Icon icon={Check} color="onPrimary" size="iconSmall" />}
+      {isChecked && (
+        <ThemedIcon icon={Check} color="onPrimary" size="iconSmall" />
+      )}
     </View>
   );
 }

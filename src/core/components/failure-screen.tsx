@@ -4,7 +4,7 @@ import { ScrollView } from 'react-native';
 
 import { useTranslate } from '@/core/i18n/use-translate';
 import { createStyles } from '@/core/theme/create-styles';
-import { useTheme } from '@/core/theme/theme';
+import { useAppTheme } from '@/core/theme/theme';
 
 import { Button } from './button';
 import { StatusPanel } from './status-panel';
@@ -22,7 +22,7 @@ export function FailureScreen({
 }: FailureScreenProps): ReactNode {
   const t = useTranslate();
   const styles = useStyles();
-  const { colors } = useTheme();
+  const { colors } = useAppTheme();
 
   return (
     <ScrollView style={styles.screen} contentContainerStyle={styles.content}>

@@ -6,14 +6,14 @@ import { useAnnouncement } from '@/core/accessibility/use-announcement';
 import { createStyles } from '@/core/theme/create-styles';
 
 import { AppText } from './app-text';
-import { Icon } from './icon';
+import { ThemedIcon } from './themed-icon';
 
 export function FieldError({ text }: { readonly text: string }): ReactNode {
   const styles = useStyles();
   useAnnouncement(text);
   return (
     <View role="alert" style={styles.row}>
-      <Icon icon={CircleAlert} color="danger" size="iconSmall" />
+      <ThemedIcon icon={CircleAlert} color="danger" size="iconSmall" />
       <AppText variant="caption" color="danger" style={styles.text}>
         {text}
       </AppText>

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { applyOpacity } from '@/core/theme/apply-opacity';
-import { useTheme } from '@/core/theme/theme';
+import { useAppTheme } from '@/core/theme/theme';
 
 interface IconBadgeProps {
   readonly icon: LucideIcon;
@@ -18,7 +18,7 @@ export function IconBadge({
   tint,
   size = 'badge',
 }: IconBadgeProps): ReactNode {
-  const { colors, sizes, radii, opacities } = useTheme();
+  const { colors, sizes, radii, opacities } = useAppTheme();
   const color = tint ?? colors.primary;
   return (
     <View

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { createStyles } from '@/core/theme/create-styles';
 import type { ColorName } from '@/core/theme/palette';
 
-import { Icon } from './icon';
+import { ThemedIcon } from './themed-icon';
 import { Touchable } from './touchable';
 
 interface IconButtonProps {
@@ -35,7 +35,7 @@ export function IconButton({
       style={styles.target}
     >
       <View style={[styles.disc, styles[appearance]]}>
-        <Icon
+        <ThemedIcon
           icon={icon}
           color={color}
           size={appearance === 'subtle' ? 'iconSmall' : 'icon'}

@@ -6,7 +6,7 @@ import { createStyles } from '@/core/theme/create-styles';
 import type { ColorName } from '@/core/theme/palette';
 
 import { AppText } from './app-text';
-import { Icon } from './icon';
+import { ThemedIcon } from './themed-icon';
 import { Touchable } from './touchable';
 
 interface ListRowProps extends Pick<
@@ -50,7 +50,11 @@ export function ListRow({
         )}
       </View>
       {hasChevron ? (
-        <Icon icon={ChevronRight} color="textSecondary" size="iconSmall" />
+        <ThemedIcon
+          icon={ChevronRight}
+          color="textSecondary"
+          size="iconSmall"
+        />
       ) : (
         trailing
       )}

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { Platform, StyleSheet, View, type ViewProps } from 'react-native';
 
 import { applyOpacity } from '@/core/theme/apply-opacity';
-import { useTheme } from '@/core/theme/theme';
+import { useAppTheme } from '@/core/theme/theme';
 
 interface OverlaySurfaceProps extends ViewProps {
   readonly cornerRadius: number;
@@ -20,7 +20,7 @@ export function OverlaySurface({
   ...viewProps
 }: OverlaySurfaceProps): ReactNode {
   const { colors, opacities, shadows, sizes, isDark, blurIntensity } =
-    useTheme();
+    useAppTheme();
   const blurredOpacity = isDark
     ? opacities.blurredDarkOverlay
     : opacities.blurredLightOverlay;

@@ -8,7 +8,7 @@ import { goBack } from '@/core/navigation/go-back';
 import { NotificationHost } from '@/core/notifications/notification-host';
 import { useAppSize } from '@/core/theme/app-size';
 import { createStyles } from '@/core/theme/create-styles';
-import { useTheme } from '@/core/theme/theme';
+import { useAppTheme } from '@/core/theme/theme';
 
 import { AppText } from './app-text';
 import { IconButton } from './icon-button';
@@ -37,7 +37,7 @@ export function Page({
 }: PageProps): ReactNode {
   const t = useTranslate();
   const styles = useStyles();
-  const { spacing, maxChromeFontScale } = useTheme();
+  const { spacing, maxChromeFontScale } = useAppTheme();
   const insets = useSafeAreaInsets();
   const appHeight = useAppSize().height;
   const [pageHeight, setPageHeight] = useState(appHeight);

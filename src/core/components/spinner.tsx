@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { ActivityIndicator } from 'react-native';
 
 import { useTranslate } from '@/core/i18n/use-translate';
-import { useTheme } from '@/core/theme/theme';
+import { useAppTheme } from '@/core/theme/theme';
 
 interface SpinnerProps {
   readonly label?: string;
@@ -11,7 +11,7 @@ interface SpinnerProps {
 
 export function Spinner({ label, color }: SpinnerProps): ReactNode {
   const t = useTranslate();
-  const { colors } = useTheme();
+  const { colors } = useAppTheme();
   return (
     <ActivityIndicator
       aria-label={label ?? t('common.loading')}

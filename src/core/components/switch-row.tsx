@@ -7,8 +7,8 @@ import { playHaptic } from '@/core/haptics/play-haptic';
 import { useTranslate } from '@/core/i18n/use-translate';
 import { createStyles } from '@/core/theme/create-styles';
 
-import { Icon } from './icon';
 import { ListRow } from './list-row';
+import { ThemedIcon } from './themed-icon';
 import { Touchable } from './touchable';
 
 interface SwitchRowProps {
@@ -51,7 +51,11 @@ export function SwitchRow({
           trailing={
             isLocked && (
               <View accessible role="img" aria-label={t('common.premiumOnly')}>
-                <Icon icon={Lock} color="textSecondary" size="iconSmall" />
+                <ThemedIcon
+                  icon={Lock}
+                  color="textSecondary"
+                  size="iconSmall"
+                />
               </View>
             )
           }

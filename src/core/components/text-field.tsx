@@ -3,11 +3,11 @@ import { type ReactNode, useState } from 'react';
 import { TextInput, type TextInputProps, View } from 'react-native';
 
 import { createStyles } from '@/core/theme/create-styles';
-import { useTheme } from '@/core/theme/theme';
+import { useAppTheme } from '@/core/theme/theme';
 
 import { AppText } from './app-text';
 import { FieldError } from './field-error';
-import { Icon } from './icon';
+import { ThemedIcon } from './themed-icon';
 
 interface BareInputProps extends TextInputProps {
   /** The accessible name. */
@@ -20,7 +20,7 @@ export function BareInput({
   style,
   ...inputProps
 }: BareInputProps): ReactNode {
-  const { colors, isDark } = useTheme();
+  const { colors, isDark } = useAppTheme();
   return (
     <TextInput
       aria-label={label}
@@ -70,7 +70,7 @@ export function TextField({
           isInvalid && styles.invalid,
         ]}
       >
-        {icon && <Icon icon={icon} color="textSecondary" />}
+        {icon && <ThemedIcon icon={icon} color="textSecondary" />}
         <BareInput
           {...inputProps}
           style={styles.boxInput}

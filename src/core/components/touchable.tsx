@@ -6,7 +6,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 
-import { useTheme } from '@/core/theme/theme';
+import { useAppTheme } from '@/core/theme/theme';
 
 interface TouchableProps extends Omit<PressableProps, 'style'> {
   readonly style?: StyleProp<ViewStyle>;
@@ -14,7 +14,7 @@ interface TouchableProps extends Omit<PressableProps, 'style'> {
 
 /** A button that dims while it is pressed or disabled. */
 export function Touchable({ style, ...props }: TouchableProps): ReactNode {
-  const { opacities } = useTheme();
+  const { opacities } = useAppTheme();
   return (
     <Pressable
       role="button"

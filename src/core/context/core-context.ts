@@ -5,6 +5,7 @@ import type { NotificationStore } from '@/core/notifications/notification-store'
 import { createRequiredContext } from './create-required-context';
 
 export interface CoreServices {
+  readonly appVersion: string;
   readonly locale: DeviceLocale;
   readonly translate: Translate;
   readonly notificationStore: NotificationStore;

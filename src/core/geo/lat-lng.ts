@@ -21,8 +21,8 @@ export const COORDINATE_DECIMAL_COUNT = 6;
 
 /** Rounds to the precision that the app shows, about 0.1 m. */
 export function roundPosition({ lat, lng }: LatLng): LatLng {
-  return {
-    lat: Number(lat.toFixed(COORDINATE_DECIMAL_COUNT)),
-    lng: Number(lng.toFixed(COORDINATE_DECIMAL_COUNT)),
-  };
+  // Adding 0 turns -0, which JSON does not keep, into 0.
+  const roundDegrees = (degrees: number): number =>
+    Number(degrees.toFixed(COORDINATE_DECIMAL_COUNT)) + 0;
+  return { lat: roundDegrees(lat), lng: roundDegrees(lng) };
 }

@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 
-import { darkTheme, lightTheme, type Theme, useTheme } from './theme';
+import { darkTheme, lightTheme, type Theme, useAppTheme } from './theme';
 
 /** Builds a style sheet for each theme, and returns a hook that picks one. */
 export function createStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
@@ -10,6 +10,6 @@ export function createStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
   const darkStyles = StyleSheet.create(buildStyles(darkTheme));
 
   return function useStyles() {
-    return useTheme().isDark ? darkStyles : lightStyles;
+    return useAppTheme().isDark ? darkStyles : lightStyles;
   };
 }

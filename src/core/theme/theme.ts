@@ -72,6 +72,6 @@ export const darkTheme: Theme = {
   colors: darkPalette,
 };
 
-export function useTheme(): Theme {
+export function useAppTheme(): Theme {
   return useColorScheme() === 'dark' ? darkTheme : lightTheme;
 }

@@ -1,6 +1,6 @@
 import { useAppSize } from './app-size';
-import { useTheme } from './theme';
+import { useAppTheme } from './theme';
 
 export function useIsTablet(): boolean {
-  return useAppSize().width >= useTheme().sizes.tabletBreakpoint;
+  return useAppSize().width >= useAppTheme().sizes.tabletBreakpoint;
 }

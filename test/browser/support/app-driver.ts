@@ -54,17 +54,17 @@ export class AppDriver {
     return this.page.getByText(text, { exact: true }).filter({ visible: true });
   }
 
-  async press(name: string | RegExp): Promise<void> {
+  async pressButton(name: string | RegExp): Promise<void> {
     await this.getButton(name).click();
   }
 
   /** Picks a segment, swatch or map style. */
-  async choose(name: string): Promise<void> {
+  async selectOption(name: string): Promise<void> {
     await this.page.getByRole('radio', { name, exact: true }).click();
   }
 
   /** Presses a button of the open dialog. */
-  async confirm(name: string): Promise<void> {
+  async confirmDialog(name: string): Promise<void> {
     await this.page
       .getByRole('dialog')
       .getByRole('button', { name, exact: true })
@@ -73,11 +73,11 @@ export class AppDriver {
 
   async fillCircleEditor(fields: CircleFields): Promise<void> {
     await this.getField('Radius').fill(fields.radius);
-    await this.choose(fields.unit ?? 'km');
+    await this.selectOption(fields.unit ?? 'km');
     if (fields.label) await this.getField('Label').fill(fields.label);
-    if (fields.color) await this.choose(fields.color);
+    if (fields.color) await this.selectOption(fields.color);
     if (fields.center) {
-      await this.choose('Coordinates');
+      await this.selectOption('Coordinates');
       await this.getField('Latitude').fill(String(fields.center.lat));
       await this.getField('Longitude').fill(String(fields.center.lng));
     }
@@ -85,9 +85,9 @@ export class AppDriver {
 
   /** Leaves the map centred on the new circle, with no sheet open. */
   async addCircle(fields: CircleFields): Promise<void> {
-    await this.press('Add circle');
+    await this.pressButton('Add circle');
     await this.fillCircleEditor(fields);
-    await this.press('Save');
+    await this.pressButton('Save');
     await expect(this.getButton('Add circle')).toBeVisible();
     await this.map.waitUntilIdle();
   }
@@ -103,7 +103,7 @@ export class AppDriver {
   async expandSheet(): Promise<void> {
     await expect(this.getButton('Close')).toBeVisible();
     if ((await this.getButton('Show more').count()) === 0) return;
-    await this.press('Show more');
+    await this.pressButton('Show more');
     await expect(this.getButton('Show less')).toBeVisible();
   }
 }

@@ -6,9 +6,9 @@ export async function pickFile(
   name: string,
   content: string | Buffer
 ): Promise<void> {
-  await app.press(/^Saved/);
+  await app.pressButton(/^Saved/);
   const chooser = app.page.waitForEvent('filechooser');
-  await app.press('Import');
+  await app.pressButton('Import');
   const buffer = Buffer.from(content);
   await (await chooser).setFiles({ name, mimeType: 'text/plain', buffer });
 }

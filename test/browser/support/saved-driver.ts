@@ -16,7 +16,7 @@ export async function importMarkers(
   const lines = markers.map(({ name, lat, lng }) => `${name},${lat},${lng}`);
   await openSaved(app);
   const fileChooser = app.page.waitForEvent('filechooser');
-  await app.press('Import');
+  await app.pressButton('Import');
   await (
     await fileChooser
   ).setFiles({
@@ -24,12 +24,12 @@ export async function importMarkers(
     mimeType: 'text/csv',
     buffer: Buffer.from(['Name,Latitude,Longitude', ...lines].join('\n')),
   });
-  await app.press('Add to map');
+  await app.pressButton('Add to map');
   await expect(app.getText(/^Imported /)).toBeVisible();
 }
 
 export async function openSaved(app: AppDriver, query?: string): Promise<void> {
-  await app.press(/^Saved/);
+  await app.pressButton(/^Saved/);
   if (query !== undefined) await app.getField('Search').fill(query);
 }
 
@@ -41,8 +41,8 @@ export async function selectAll(
   await expect(
     app.page.getByRole('heading', { name: sectionTitle, exact: true })
   ).toBeVisible();
-  await app.press('Select');
-  await app.press('Select all');
+  await app.pressButton('Select');
+  await app.pressButton('Select all');
 }
 
 /** Opens the coverage of all circles, from the map. */
@@ -51,9 +51,9 @@ export async function openCoverage(
   sectionTitle: string
 ): Promise<void> {
   await openSaved(app);
-  await app.choose('Circles');
+  await app.selectOption('Circles');
   await selectAll(app, sectionTitle);
-  await app.press('Coverage');
+  await app.pressButton('Coverage');
 }
 
 /** Returns the text that follows `label` in its card or row. */

@@ -17,11 +17,11 @@ export async function addFollowingCircle(app: AppDriver, radius = '2') {
   const followSwitch = app.page.getByRole('switch', {
     name: 'Follow my location',
   });
-  await app.press('Add circle');
+  await app.pressButton('Add circle');
   await app.fillCircleEditor({ radius });
   await followSwitch.click();
   await expect(followSwitch).toBeChecked();
-  await app.press('Save');
+  await app.pressButton('Save');
   await expect(app.getButton('Add circle')).toBeVisible();
   await app.map.waitUntilIdle();
 }

@@ -1,7 +1,7 @@
 import { readPlan } from '@test/support/import-export';
 import { buildCircle, buildMarker } from '@test/support/item-builders';
 import { renderApp } from '@test/support/render-app';
-import { press } from '@test/support/user-actions';
+import { pressButton } from '@test/support/user-actions';
 import { screen } from 'expo-router/testing-library';
 
 const circle = buildCircle({ label: 'Zone', radiusValue: '1500.5' });
@@ -18,9 +18,9 @@ it.each([
   ['GPX', /\.gpx$/],
 ])('shares every item as %s, then closes', async (format, namePattern) => {
   const app = await renderApp({ url: '/saved', items });
-  await press('Export');
+  await pressButton('Export');
 
-  await press(format);
+  await pressButton(format);
 
   const [file] = app.fileAccess.sharedFiles;
   expect(file.name).toMatch(namePattern);
@@ -37,9 +37,9 @@ it('reports a failed export, and leaves no file', async () => {
       throw new Error('No space left on device');
     },
   });
-  await press('Export');
+  await pressButton('Export');
 
-  await press('KML');
+  await pressButton('KML');
 
   expect(screen.getByText(/^Couldn't export the file/)).toBeOnTheScreen();
   expect(app.fileAccess.exportFiles).toEqual([]);
@@ -47,8 +47,8 @@ it('reports a failed export, and leaves no file', async () => {
 
 it('deletes the last export at the next launch', async () => {
   const app = await renderApp({ url: '/saved', items });
-  await press('Export');
-  await press('CSV');
+  await pressButton('Export');
+  await pressButton('CSV');
 
   await app.restart();
 
@@ -58,7 +58,7 @@ it('deletes the last export at the next launch', async () => {
 it('exports the markers inside a circle with distances, nearest first', async () => {
   const app = await renderApp({ url: `/circle/${circle.id}`, items });
 
-  await press(/^Export/);
+  await pressButton(/^Export/);
 
   expect(app.fileAccess.sharedFiles[0].text.trim().split('\r\n')).toEqual([
     'name,latitude,longitude,distance_km,colour,id',
@@ -70,7 +70,7 @@ it('exports the markers inside a circle with distances, nearest first', async ()
 it('shares a circle as text with its radius and a geo link', async () => {
   const app = await renderApp({ url: `/circle/${circle.id}`, items });
 
-  await press(/^Share/);
+  await pressButton(/^Share/);
 
   expect(app.fileAccess.sharedTexts).toEqual([
     'Zone\n51.500000, -0.120000\nRadius 1,500.5 km\ngeo:51.500000,-0.120000?q=51.500000,-0.120000(Zone)',

@@ -4,10 +4,10 @@ import { buildMarker } from '@test/support/item-builders';
 import { renderApp } from '@test/support/render-app';
 import {
   advanceTime,
-  choose,
-  fill,
-  press,
-  toggle,
+  fillField,
+  pressButton,
+  selectOption,
+  toggleSwitch,
 } from '@test/support/user-actions';
 import { screen } from 'expo-router/testing-library';
 
@@ -23,7 +23,7 @@ const TABLE = [
 async function startImport(content: string, items?: MapItem[]) {
   const app = await renderApp({ url: '/saved', items });
   app.fileAccess.pickedFile = buildSourceFile(content, 'shops.csv');
-  await press('Import');
+  await pressButton('Import');
   return {
     ...app,
     readDescriptions: async () =>
@@ -48,7 +48,7 @@ it('previews the counts and the skipped rows, and saves nothing yet', async () =
 it('saves the items and fits the map to them', async () => {
   const app = await startImport(TABLE);
 
-  await press('Add to map');
+  await pressButton('Add to map');
   await advanceTime(1000);
 
   expect(screen).toHavePathname('/');
@@ -62,9 +62,9 @@ it('saves the items and fits the map to them', async () => {
 it('undoes only the imported items', async () => {
   const marker = buildMarker();
   const app = await startImport(TABLE, [marker]);
-  await press('Add to map');
+  await pressButton('Add to map');
 
-  await press('Undo');
+  await pressButton('Undo');
 
   expect(await app.readItems()).toEqual([marker]);
 });
@@ -72,7 +72,7 @@ it('undoes only the imported items', async () => {
 it('stays on Saved when the picker is cancelled', async () => {
   await renderApp({ url: '/saved' });
 
-  await press('Import');
+  await pressButton('Import');
 
   expect(screen).toHavePathname('/saved');
 });
@@ -80,11 +80,11 @@ it('stays on Saved when the picker is cancelled', async () => {
 it('draws a circle around every marker', async () => {
   const app = await startImport(TABLE);
 
-  await toggle('Draw a circle around every marker');
-  await fill('Radius', '5');
-  await choose('mi');
+  await toggleSwitch('Draw a circle around every marker');
+  await fillField('Radius', '5');
+  await selectOption('mi');
   expect(screen.getByText('2 circles and 1 marker')).toBeOnTheScreen();
-  await press('Add to map');
+  await pressButton('Add to map');
 
   expect(await app.readDescriptions()).toEqual([
     'Shop @ 48.86, 2.35',
@@ -96,8 +96,8 @@ it('draws a circle around every marker', async () => {
 it('blocks the import while the typed radius is invalid', async () => {
   await startImport(TABLE);
 
-  await toggle('Draw a circle around every marker');
-  await fill('Radius', '0');
+  await toggleSwitch('Draw a circle around every marker');
+  await fillField('Radius', '0');
 
   expect(screen.getByText('Enter a radius greater than 0.')).toBeOnTheScreen();
   expect(getConfirmButton()).toBeDisabled();
@@ -107,13 +107,13 @@ it('asks for the columns and the unit that the file leaves open', async () => {
   const app = await startImport('name,a,b,radius\nZone,2.29,48.85,250');
   expect(getConfirmButton()).toBeDisabled();
 
-  await press('Latitude column: Choose');
-  await choose('b');
-  await press('Longitude column: Choose');
-  await choose('a');
+  await pressButton('Latitude column: Choose');
+  await selectOption('b');
+  await pressButton('Longitude column: Choose');
+  await selectOption('a');
   expect(getConfirmButton()).toBeDisabled();
-  await choose('m');
-  await press('Add to map');
+  await selectOption('m');
+  await pressButton('Add to map');
 
   expect(await app.readDescriptions()).toEqual(['Zone @ 48.85, 2.29 0.25 km']);
 });
@@ -132,7 +132,7 @@ it('names the cause of a failure, and offers another file', async () => {
   expect(screen.getByText('This file is empty.')).toBeOnTheScreen();
 
   app.fileAccess.pickedFile = buildSourceFile(TABLE);
-  await press('Choose a file');
+  await pressButton('Choose a file');
 
   expect(screen.getByText('1 circle and 1 marker')).toBeOnTheScreen();
 });
@@ -141,7 +141,7 @@ it('returns to the preview with nothing saved when storage is full', async () =>
   const app = await startImport(TABLE);
   app.storage.shouldFailWrite = () => true;
 
-  await press('Add to map');
+  await pressButton('Add to map');
 
   expect(screen.getByText(/free space/)).toBeOnTheScreen();
   expect(getConfirmButton()).toBeEnabled();
@@ -155,12 +155,12 @@ it('leaves nothing behind when saving is cancelled', async () => {
     await new Promise((resolve) => setTimeout(resolve, 100));
     return setItem(key, value);
   };
-  await press('Add to map');
+  await pressButton('Add to map');
   expect(
     screen.getByRole('progressbar', { name: 'Importing…' })
   ).toBeOnTheScreen();
 
-  await press('Cancel');
+  await pressButton('Cancel');
   await advanceTime(5000);
 
   expect(getConfirmButton()).toBeEnabled();
@@ -171,9 +171,9 @@ it('goes back when reading is cancelled', async () => {
   const app = await renderApp({ url: '/saved' });
   const readBytes = () => new Promise<Uint8Array>(() => {});
   app.fileAccess.pickedFile = { ...buildSourceFile(TABLE), readBytes };
-  await press('Import');
+  await pressButton('Import');
 
-  await press('Cancel');
+  await pressButton('Cancel');
 
   expect(screen).toHavePathname('/saved');
 });

@@ -2,7 +2,7 @@ import { buildSourceFile } from '@test/support/fake-file-access';
 import { describeItem, exportText } from '@test/support/import-export';
 import { buildMarker } from '@test/support/item-builders';
 import { renderApp } from '@test/support/render-app';
-import { press, runAction } from '@test/support/user-actions';
+import { pressButton, runAction } from '@test/support/user-actions';
 import { screen } from 'expo-router/testing-library';
 
 import { redirectSystemPath } from '@/app/+native-intent';
@@ -22,7 +22,7 @@ it('previews and saves the place of a geo link', async () => {
   await runAction(() =>
     (addListener.mock.lastCall![1] as (event: object) => void)({ url })
   );
-  await press('Add to map');
+  await pressButton('Add to map');
 
   expect(screen).toHavePathname('/');
   expect((await app.readItems()).map(describeItem)).toEqual([

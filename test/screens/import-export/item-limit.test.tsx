@@ -2,7 +2,7 @@ import { buildSourceFile } from '@test/support/fake-file-access';
 import { readPlan } from '@test/support/import-export';
 import { buildMarker } from '@test/support/item-builders';
 import { renderApp } from '@test/support/render-app';
-import { press, toggle } from '@test/support/user-actions';
+import { pressButton, toggleSwitch } from '@test/support/user-actions';
 import { screen } from 'expo-router/testing-library';
 
 jest.mock('@/features/import-export/domain/file-limits', () => ({
@@ -13,11 +13,11 @@ jest.mock('@/features/import-export/domain/file-limits', () => ({
 it('offers each file of a backup that exceeds the limit of one', async () => {
   const items = [buildMarker(), buildMarker(), buildMarker()];
   const app = await renderApp({ url: '/saved', items });
-  await press('Export');
-  await press('Back up everything');
+  await pressButton('Export');
+  await pressButton('Back up everything');
 
-  await press(/^Share file 1/);
-  await press(/^Share file 2/);
+  await pressButton(/^Share file 1/);
+  await pressButton(/^Share file 2/);
 
   const plans = await Promise.all(
     app.fileAccess.sharedFiles.map(({ text }) => readPlan(text))
@@ -28,9 +28,9 @@ it('offers each file of a backup that exceeds the limit of one', async () => {
 it('counts the circles around markers towards the limit', async () => {
   const app = await renderApp({ url: '/saved' });
   app.fileAccess.pickedFile = buildSourceFile('lat,lng\n1,2\n3,4');
-  await press('Import');
+  await pressButton('Import');
 
-  await toggle('Draw a circle around every marker');
+  await toggleSwitch('Draw a circle around every marker');
 
   expect(screen.getByText(/^Ringmark imports up to 2 /)).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Add to map' })).toBeDisabled();

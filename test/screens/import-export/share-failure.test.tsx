@@ -1,7 +1,7 @@
 import type { FakeFileAccess } from '@test/support/fake-file-access';
 import { buildCircle, buildMarker } from '@test/support/item-builders';
 import { renderApp } from '@test/support/render-app';
-import { press } from '@test/support/user-actions';
+import { pressButton } from '@test/support/user-actions';
 import { screen } from 'expo-router/testing-library';
 
 jest.mock('@/features/import-export/domain/file-limits', () => ({
@@ -24,9 +24,9 @@ function failFirstShare({ fileAccess }: { fileAccess: FakeFileAccess }) {
 
 it('reports a failed share and offers the formats again', async () => {
   await renderApp({ url: '/saved', items: [circle], prepare: failFirstShare });
-  await press('Export');
+  await pressButton('Export');
 
-  await press('KML');
+  await pressButton('KML');
 
   expect(screen.getByText(SHARE_ERROR)).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'KML' })).toBeOnTheScreen();
@@ -38,12 +38,12 @@ it('keeps the files of a split export for another attempt', async () => {
     items: [circle, buildMarker()],
     prepare: failFirstShare,
   });
-  await press('Export');
-  await press('KML');
-  await press(/^Share file 2/);
+  await pressButton('Export');
+  await pressButton('KML');
+  await pressButton(/^Share file 2/);
   expect(screen.getByText(SHARE_ERROR)).toBeOnTheScreen();
 
-  await press(/^Share file 2/);
+  await pressButton(/^Share file 2/);
 
   expect(app.fileAccess.sharedFiles).toHaveLength(1);
   expect(screen.queryByText(SHARE_ERROR)).toBeNull();
@@ -56,7 +56,7 @@ it('reports a failed share of the markers inside a circle', async () => {
     prepare: failFirstShare,
   });
 
-  await press(/^Export/);
+  await pressButton(/^Export/);
 
   expect(screen.getByText(SHARE_ERROR)).toBeOnTheScreen();
 });

@@ -1,6 +1,10 @@
 import { buildCircle } from '@test/support/item-builders';
 import { renderApp } from '@test/support/render-app';
-import { confirm, fill, press } from '@test/support/user-actions';
+import {
+  confirmDialog,
+  fillField,
+  pressButton,
+} from '@test/support/user-actions';
 import { screen } from 'expo-router/testing-library';
 
 import * as coverageModule from '@/features/item-list/domain/coverage/compute-coverage';
@@ -11,7 +15,7 @@ import { getRowTitles, openSaved, selectAll } from './saved-support';
 async function openCoverage(items?: readonly MapItem[]) {
   const app = await openSaved(items);
   await selectAll();
-  await press('Coverage');
+  await pressButton('Coverage');
   return app;
 }
 
@@ -33,7 +37,7 @@ describe('the coverage sheet', () => {
   it('highlights the common area until it closes', async () => {
     const app = await openCoverage();
     expect(app.map.props.highlightedArea).toBeDefined();
-    await press('Close');
+    await pressButton('Close');
     expect(app.map.props.highlightedArea).toBeUndefined();
   });
 
@@ -61,12 +65,12 @@ describe('the coverage sheet', () => {
   it('measures again after Undo changes the circles', async () => {
     await openSaved([buildCircle(), buildCircle({ centerLat: 40 })]);
     await selectAll();
-    await press('Set radius');
-    await fill('Radius', '1');
-    await confirm('Set radius');
-    await press('Coverage');
+    await pressButton('Set radius');
+    await fillField('Radius', '1');
+    await confirmDialog('Set radius');
+    await pressButton('Coverage');
     expect(screen.getByText('6.283 km²')).toBeVisible();
-    await press('Undo');
+    await pressButton('Undo');
     expect(screen.getByText('25.133 km²')).toBeVisible();
   });
 
@@ -79,11 +83,11 @@ describe('the coverage sheet', () => {
         options!.onProgress!(0.4);
         return new Promise(() => {});
       });
-    await press('Coverage');
+    await pressButton('Coverage');
     expect(screen.getByRole('progressbar')).toHaveAccessibilityValue({
       now: 40,
     });
-    await press('Cancel');
+    await pressButton('Cancel');
     expect(measurement.mock.calls[0][2]!.signal!.aborted).toBe(true);
     measurement.mockRestore();
   });

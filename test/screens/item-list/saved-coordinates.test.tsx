@@ -1,4 +1,4 @@
-import { fill, press } from '@test/support/user-actions';
+import { fillField, pressButton } from '@test/support/user-actions';
 import { screen } from 'expo-router/testing-library';
 
 import { openSaved } from './saved-support';
@@ -8,14 +8,14 @@ const SYDNEY = { lat: -33.95, lng: 151.14 };
 
 async function search(text: string) {
   const app = await openSaved([]);
-  await fill('Search', text);
+  await fillField('Search', text);
   return app;
 }
 
 describe('coordinates in the search field', () => {
   it('goes there without saving anything', async () => {
     const app = await search(SYDNEY_TEXT);
-    await press('Go there');
+    await pressButton('Go there');
     expect(screen).toHavePathname('/');
     expect(app.map.cameraMoves.at(-1)).toMatchObject(SYDNEY);
     expect(await app.readItems()).toEqual([]);
@@ -23,7 +23,7 @@ describe('coordinates in the search field', () => {
 
   it('adds a marker', async () => {
     const app = await search(SYDNEY_TEXT);
-    await press('Add a marker');
+    await pressButton('Add a marker');
     expect(await app.readItems()).toMatchObject([
       { kind: 'marker', ...SYDNEY },
     ]);
@@ -31,8 +31,8 @@ describe('coordinates in the search field', () => {
 
   it('adds a circle through the editor, and returns to the map', async () => {
     const app = await search(SYDNEY_TEXT);
-    await press('Add a circle');
-    await press('Save');
+    await pressButton('Add a circle');
+    await pressButton('Save');
     expect(screen).toHavePathname('/');
     expect(await app.readItems()).toMatchObject([
       { centerLat: SYDNEY.lat, centerLng: SYDNEY.lng },
@@ -42,8 +42,8 @@ describe('coordinates in the search field', () => {
   it('offers the swapped pair when longitude comes first', async () => {
     const app = await search('151.14, -33.95');
     expect(screen.getByText(/-33.950000, 151.140000/)).toBeVisible();
-    await press('Swap them');
-    await press('Go there');
+    await pressButton('Swap them');
+    await pressButton('Go there');
     expect(app.map.cameraMoves.at(-1)).toMatchObject(SYDNEY);
   });
 

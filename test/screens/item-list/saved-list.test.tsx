@@ -1,6 +1,11 @@
 import { buildCircle, buildMarker, LONDON } from '@test/support/item-builders';
 import { renderApp } from '@test/support/render-app';
-import { choose, confirm, fill, press } from '@test/support/user-actions';
+import {
+  confirmDialog,
+  fillField,
+  pressButton,
+  selectOption,
+} from '@test/support/user-actions';
 import { screen } from 'expo-router/testing-library';
 
 import { getRowTitles, ITEMS, openSaved } from './saved-support';
@@ -9,7 +14,7 @@ describe('the Saved list', () => {
   it('offers an import when nothing is saved', async () => {
     const app = await openSaved([]);
     const pickFile = jest.spyOn(app.fileAccess, 'pickFile');
-    await press('Import a file');
+    await pressButton('Import a file');
     expect(pickFile).toHaveBeenCalledTimes(1);
   });
 
@@ -27,33 +32,33 @@ describe('the Saved list', () => {
 
   it('searches without case or accents', async () => {
     await openSaved();
-    await fill('Search', 'CAFE');
+    await fillField('Search', 'CAFE');
     expect(getRowTitles()).toEqual(['Café Luna']);
   });
 
   it('lists everything again after the search is cleared', async () => {
     await openSaved();
-    await fill('Search', 'no such name');
-    await press('Clear search');
+    await fillField('Search', 'no such name');
+    await pressButton('Clear search');
     expect(getRowTitles()).toHaveLength(4);
   });
 
   it('filters by kind', async () => {
     await openSaved();
-    await choose('Markers');
+    await selectOption('Markers');
     expect(getRowTitles()).toEqual(['Warehouse', 'Café Luna']);
   });
 
   it('says when the filter hides every item', async () => {
     await openSaved([buildMarker()]);
-    await choose('Circles');
+    await selectOption('Circles');
     expect(screen.getByText('No circles')).toBeVisible();
   });
 
   it('sorts by name', async () => {
     await openSaved();
-    await press('Sort by: Newest');
-    await choose('Name');
+    await pressButton('Sort by: Newest');
+    await selectOption('Name');
     expect(getRowTitles()).toEqual([
       'Zone 9',
       'Zone 10',
@@ -65,9 +70,9 @@ describe('the Saved list', () => {
   it('sorts by distance from the map centre', async () => {
     const app = await renderApp({ items: ITEMS });
     await app.panMap({ lat: 51, lng: LONDON.lng });
-    await press(/^Saved/);
-    await press('Sort by: Newest');
-    await choose('Distance');
+    await pressButton(/^Saved/);
+    await pressButton('Sort by: Newest');
+    await selectOption('Distance');
     expect(getRowTitles()).toEqual([
       'Zone 9',
       'Zone 10',
@@ -79,7 +84,7 @@ describe('the Saved list', () => {
 
   it('opens a row on the map', async () => {
     const app = await openSaved();
-    await press(/^Warehouse, 52/);
+    await pressButton(/^Warehouse, 52/);
     expect(
       screen.getByRole('button', { name: 'Add circle here' })
     ).toBeVisible();
@@ -91,17 +96,17 @@ describe('the Saved list', () => {
       buildCircle({ centerLat: 10, centerLng: 170 }),
       buildMarker({ lat: 10, lng: -160 }),
     ]);
-    await press('Show all');
+    await pressButton('Show all');
     expect(screen).toHavePathname('/');
     expect(app.map.cameraMoves.at(-1)!.lng).toBeCloseTo(-175, 1);
   });
 
   it('omits an item that was deleted since the last visit', async () => {
     await openSaved();
-    await press(/^Warehouse, 52/);
-    await press('Delete');
-    await confirm('Delete');
-    await press(/^Saved/);
+    await pressButton(/^Warehouse, 52/);
+    await pressButton('Delete');
+    await confirmDialog('Delete');
+    await pressButton(/^Saved/);
     expect(getRowTitles()).toEqual(['Zone 10', 'Zone 9', 'Café Luna']);
   });
 
@@ -111,7 +116,7 @@ describe('the Saved list', () => {
       url: '/saved?bounds=51.5,-0.12,51.5,-0.12',
     });
     expect(getRowTitles()).toEqual(['Zone 9', 'Café Luna']);
-    await press(/Only the items at this spot/);
+    await pressButton(/Only the items at this spot/);
     expect(getRowTitles()).toHaveLength(4);
   });
 

@@ -1,9 +1,9 @@
 import {
   advanceTime,
-  choose,
-  confirm,
-  fill,
-  press,
+  confirmDialog,
+  fillField,
+  pressButton,
+  selectOption,
 } from '@test/support/user-actions';
 import { fireEvent, screen } from 'expo-router/testing-library';
 
@@ -27,7 +27,7 @@ describe('selection in Saved', () => {
 
   it('selects all of the current search only', async () => {
     await openSaved();
-    await fill('Search', 'zone');
+    await fillField('Search', 'zone');
     await selectAll();
     expect(screen.getByText('2 selected')).toBeVisible();
   });
@@ -35,14 +35,14 @@ describe('selection in Saved', () => {
   it('keeps what an earlier search selected when deselecting all', async () => {
     await openSaved();
     await selectAll();
-    await fill('Search', 'cafe');
-    await press('Deselect all');
+    await fillField('Search', 'cafe');
+    await pressButton('Deselect all');
     expect(screen.getByText('3 selected')).toBeVisible();
   });
 
   it('disables the actions that need a circle when none is selected', async () => {
     await openSaved();
-    await press('Select');
+    await pressButton('Select');
     await toggleRow('Warehouse');
     expect(screen.getByRole('button', { name: 'Coverage' })).toBeDisabled();
     expect(screen.getByRole('button', { name: 'Set radius' })).toBeDisabled();
@@ -51,11 +51,11 @@ describe('selection in Saved', () => {
 
   it('recolours the selected items only', async () => {
     const app = await openSaved();
-    await press('Select');
+    await pressButton('Select');
     await toggleRow('Zone 9');
     await toggleRow('Warehouse');
-    await press('Recolour');
-    await choose('Blue');
+    await pressButton('Recolour');
+    await selectOption('Blue');
     const blueItems = (await app.readItems()).filter(
       ({ color }) => color === SWATCH_COLORS.blue
     );
@@ -68,30 +68,30 @@ describe('selection in Saved', () => {
   it('sets the radius of the selected circles', async () => {
     await openSaved();
     await selectAll();
-    await press('Set radius');
-    await fill('Radius', '1,5');
-    await choose('mi');
-    await confirm('Set radius');
+    await pressButton('Set radius');
+    await fillField('Radius', '1,5');
+    await selectOption('mi');
+    await confirmDialog('Set radius');
     expect(screen.getAllByText(/^1\.5 mi · /)).toHaveLength(2);
   });
 
   it('refuses a radius over the limit', async () => {
     const app = await openSaved();
     await selectAll();
-    await press('Set radius');
-    await fill('Radius', '9000');
-    await confirm('Set radius');
+    await pressButton('Set radius');
+    await fillField('Radius', '9000');
+    await confirmDialog('Set radius');
     expect(screen.getByText('The largest radius is 8,000 km.')).toBeVisible();
     expect(await app.readItems()).toEqual(expect.arrayContaining(ITEMS));
   });
 
   it("draws a circle with each selected marker's label and colour", async () => {
     const app = await openSaved();
-    await press('Select');
+    await pressButton('Select');
     await toggleRow('Warehouse');
-    await press('Draw circles');
-    await fill('Radius', '3');
-    await confirm('Draw circles');
+    await pressButton('Draw circles');
+    await fillField('Radius', '3');
+    await confirmDialog('Draw circles');
     const items = await app.readItems();
     expect(items).toHaveLength(5);
     expect(items).toContainEqual(
@@ -108,39 +108,39 @@ describe('selection in Saved', () => {
   it('ends when Undo removes the selected circles', async () => {
     await openSaved();
     await selectAll();
-    await press('Draw circles');
-    await confirm('Draw circles');
+    await pressButton('Draw circles');
+    await confirmDialog('Draw circles');
     await selectAll();
-    await press('Undo');
+    await pressButton('Undo');
     expect(screen.queryByText(/selected$/)).toBeNull();
   });
 
   it('deletes nothing when the confirmation is cancelled', async () => {
     const app = await openSaved();
     await selectAll();
-    await press('Delete');
-    await confirm('Cancel');
+    await pressButton('Delete');
+    await confirmDialog('Cancel');
     expect(await app.readItems()).toHaveLength(4);
   });
 
   it('deletes after a confirmation, and Undo restores the same items', async () => {
     const app = await openSaved();
     await selectAll();
-    await press('Delete');
+    await pressButton('Delete');
     expect(screen.getByText('Delete 2 circles and 2 markers?')).toBeVisible();
-    await confirm('Delete');
+    await confirmDialog('Delete');
     expect(await app.readItems()).toEqual([]);
-    await press('Undo');
+    await pressButton('Undo');
     expect(await app.readItems()).toEqual(expect.arrayContaining(ITEMS));
     expect(getRowTitles()).toHaveLength(4);
   });
 
   it('exports the selected items only', async () => {
     const app = await openSaved();
-    await press('Select');
+    await pressButton('Select');
     await toggleRow('Warehouse');
-    await press('Export');
-    await press(/^CSV/);
+    await pressButton('Export');
+    await pressButton(/^CSV/);
     const [{ text }] = app.fileAccess.sharedFiles;
     expect(text.match(/Warehouse|Zone|Café/g)).toEqual(['Warehouse']);
   });

@@ -1,6 +1,6 @@
 import { buildCircle, buildMarker } from '@test/support/item-builders';
 import { renderApp } from '@test/support/render-app';
-import { advanceTime, press } from '@test/support/user-actions';
+import { advanceTime, pressButton } from '@test/support/user-actions';
 import { fireEvent, screen } from 'expo-router/testing-library';
 import { StyleSheet } from 'react-native';
 
@@ -28,7 +28,7 @@ export const ITEMS = [
 
 export async function openSaved(items: readonly MapItem[] = ITEMS) {
   const app = await renderApp({ items });
-  await press(/^Saved/);
+  await pressButton(/^Saved/);
   return app;
 }
 
@@ -54,6 +54,6 @@ export async function toggleRow(title: string): Promise<void> {
 }
 
 export async function selectAll(): Promise<void> {
-  await press('Select');
-  await press('Select all');
+  await pressButton('Select');
+  await pressButton('Select all');
 }

@@ -2,12 +2,12 @@ import { buildCircle, LONDON } from '@test/support/item-builders';
 import { renderApp } from '@test/support/render-app';
 import {
   advanceTime,
-  choose,
-  confirm,
-  fill,
-  press,
+  confirmDialog,
+  fillField,
+  pressButton,
   runAction,
-  toggle,
+  selectOption,
+  toggleSwitch,
 } from '@test/support/user-actions';
 import { screen } from 'expo-router/testing-library';
 
@@ -28,9 +28,9 @@ function renderFollowing(options: Parameters<typeof renderApp>[0] = {}) {
 }
 
 async function editCircle(makeChanges: () => Promise<void>) {
-  await press('Edit');
+  await pressButton('Edit');
   await makeChanges();
-  await press('Save');
+  await pressButton('Save');
 }
 
 it('shows the badge and the moving centre in the Circle Sheet', async () => {
@@ -68,16 +68,19 @@ it('resumes after a restart', async () => {
 });
 
 it.each([
-  ['Move here', () => press('Move here')],
-  ['Move to my location', () => press('Move to my location')],
-  ['the Map centre option', () => editCircle(() => choose('Map centre'))],
-  ['the Follow switch', () => editCircle(() => toggle('Follow my location'))],
+  ['Move here', () => pressButton('Move here')],
+  ['Move to my location', () => pressButton('Move to my location')],
+  ['the Map centre option', () => editCircle(() => selectOption('Map centre'))],
+  [
+    'the Follow switch',
+    () => editCircle(() => toggleSwitch('Follow my location')),
+  ],
   [
     'a typed latitude',
     () =>
       editCircle(async () => {
-        await choose('Coordinates');
-        await fill('Latitude', '51.49');
+        await selectOption('Coordinates');
+        await fillField('Latitude', '51.49');
       }),
   ],
 ])('is turned off by %s', async (_name, changeCenter) => {
@@ -100,7 +103,7 @@ it('stays on, at the latest position, after an edit of the radius', async () => 
   await app.tapMap();
 
   await editCircle(async () => {
-    await fill('Radius', '5');
+    await fillField('Radius', '5');
     await runAction(() => app.location.moveTo(NEXT_POSITION));
   });
 
@@ -116,7 +119,7 @@ it('leaves the circle at the latest position when it is switched off', async () 
 
   await editCircle(async () => {
     await runAction(() => app.location.moveTo(NEXT_POSITION));
-    await toggle('Follow my location');
+    await toggleSwitch('Follow my location');
   });
 
   expect(app.map.props.circles).toMatchObject([{ center: NEXT_POSITION }]);
@@ -124,9 +127,9 @@ it('leaves the circle at the latest position when it is switched off', async () 
 
 it('disables Save until the first position arrives', async () => {
   await renderApp({ entitlement: 'active', location: { mode: 'pending' } });
-  await press('Add circle');
+  await pressButton('Add circle');
 
-  await toggle('Follow my location');
+  await toggleSwitch('Follow my location');
 
   expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();
 });
@@ -134,11 +137,11 @@ it('disables Save until the first position arrives', async () => {
 it('resumes when its deletion is undone', async () => {
   const app = await renderFollowing();
   await app.tapMap();
-  await press('Delete');
-  await confirm('Delete');
+  await pressButton('Delete');
+  await confirmDialog('Delete');
   await runAction(() => app.location.moveTo(NEXT_POSITION));
 
-  await press('Undo');
+  await pressButton('Undo');
 
   expect(app.map.props.circles).toMatchObject([{ center: NEXT_POSITION }]);
 });
@@ -148,12 +151,12 @@ it('tells the user when it runs on approximate location', async () => {
     entitlement: 'active',
     location: { mode: 'approximate' },
   });
-  await press('Add circle');
-  await toggle('Follow my location');
-  await press('Save');
+  await pressButton('Add circle');
+  await toggleSwitch('Follow my location');
+  await pressButton('Save');
 
   expect(screen.getByText('Following approximate location')).toBeOnTheScreen();
-  await press('Change');
+  await pressButton('Change');
   expect(app.location.getUsage().settingsOpenCount).toBe(1);
 });
 
@@ -161,7 +164,7 @@ it('offers the prompt at a launch without permission', async () => {
   const app = await renderFollowing({ location: { position: NEXT_POSITION } });
   expect(app.location.getUsage().promptCount).toBe(0);
 
-  await press('Allow');
+  await pressButton('Allow');
 
   expect(app.map.props.circles).toMatchObject([{ center: NEXT_POSITION }]);
 });

@@ -2,10 +2,10 @@ import { buildCircle, LONDON } from '@test/support/item-builders';
 import { renderApp } from '@test/support/render-app';
 import {
   advanceTime,
-  fill,
-  press,
+  fillField,
+  pressButton,
   runAction,
-  toggle,
+  toggleSwitch,
 } from '@test/support/user-actions';
 import { screen } from 'expo-router/testing-library';
 
@@ -26,9 +26,9 @@ it('saves an edit offline', async () => {
   const app = await renderApp({ items: [buildCircle()], isOffline: true });
 
   await app.tapMap();
-  await press('Edit');
-  await fill('Radius', '7');
-  await press('Save');
+  await pressButton('Edit');
+  await fillField('Radius', '7');
+  await pressButton('Save');
 
   expect(await app.readItems()).toMatchObject([{ radiusValue: '7' }]);
 });
@@ -40,16 +40,16 @@ it.each(['none', 'active'] as const)(
     const launchRequests = [...app.subscription.server.requests];
 
     await app.longPressMap();
-    await press('My location');
-    await press('Add circle');
-    if (entitlement === 'active') await toggle('Follow my location');
-    await press('Save');
+    await pressButton('My location');
+    await pressButton('Add circle');
+    if (entitlement === 'active') await toggleSwitch('Follow my location');
+    await pressButton('Save');
     await runAction(() => app.location.moveTo({ ...LONDON, lat: 51.501 }));
     await app.tapMap();
-    await press('Move to my location');
-    await press('Edit');
-    await fill('Label', 'Home');
-    await press('Save');
+    await pressButton('Move to my location');
+    await pressButton('Edit');
+    await fillField('Label', 'Home');
+    await pressButton('Save');
     await advanceTime(10_000);
 
     expect(await app.readItems()).toHaveLength(2);

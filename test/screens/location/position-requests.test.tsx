@@ -3,11 +3,11 @@ import { buildCircle } from '@test/support/item-builders';
 import { renderApp } from '@test/support/render-app';
 import {
   advanceTime,
-  choose,
-  confirm,
-  press,
+  confirmDialog,
+  pressButton,
   runAction,
-  toggle,
+  selectOption,
+  toggleSwitch,
 } from '@test/support/user-actions';
 import { screen } from 'expo-router/testing-library';
 
@@ -22,7 +22,7 @@ const circle = buildCircle();
 
 async function openEditor(app: App) {
   await app.tapMap();
-  await press('Edit');
+  await pressButton('Edit');
 }
 
 async function getStoredCenter(app: App) {
@@ -30,7 +30,7 @@ async function getStoredCenter(app: App) {
 }
 
 async function saveCenter(app: App) {
-  await press('Save');
+  await pressButton('Save');
   return getStoredCenter(app);
 }
 
@@ -39,7 +39,7 @@ const CONTROLS = [
   {
     name: 'My location on the map',
     open: async () => {},
-    activate: () => press('My location'),
+    activate: () => pressButton('My location'),
     getResult: async ({ map }: App) => {
       const { lat, lng } = map.cameraMoves.at(-1) ?? map.props.initialCamera;
       return { lat, lng };
@@ -48,19 +48,19 @@ const CONTROLS = [
   {
     name: 'Move to my location',
     open: (app: App) => app.tapMap(),
-    activate: () => press('Move to my location'),
+    activate: () => pressButton('Move to my location'),
     getResult: getStoredCenter,
   },
   {
     name: 'My location as a centre',
     open: openEditor,
-    activate: () => choose('My location'),
+    activate: () => selectOption('My location'),
     getResult: saveCenter,
   },
   {
     name: 'Follow my location',
     open: openEditor,
-    activate: () => toggle('Follow my location'),
+    activate: () => toggleSwitch('Follow my location'),
     getResult: saveCenter,
   },
 ];
@@ -97,14 +97,14 @@ describe.each(CONTROLS)('$name', ({ open, activate, getResult }) => {
     await activate();
 
     expect(screen.getByText(/Ringmark needs your location/)).toBeOnTheScreen();
-    await confirm('Not now');
+    await confirmDialog('Not now');
     await expectNoChange(app);
   });
 
   it('works after the permission is granted in the system settings', async () => {
     const app = await renderControl('denied');
     await activate();
-    await confirm('Open settings');
+    await confirmDialog('Open settings');
     await app.setAppState('background');
     app.location.setMode('granted');
     await app.setAppState('active');
@@ -146,7 +146,7 @@ describe('the location dot', () => {
     const app = await renderApp();
     expect(app.map.props.showsUserLocation).toBe(false);
 
-    await press('My location');
+    await pressButton('My location');
 
     expect(app.map.props.showsUserLocation).toBe(true);
   });

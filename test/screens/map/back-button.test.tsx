@@ -1,6 +1,11 @@
 import { buildCircle } from '@test/support/item-builders';
 import { renderApp } from '@test/support/render-app';
-import { confirm, fill, press, runAction } from '@test/support/user-actions';
+import {
+  confirmDialog,
+  fillField,
+  pressButton,
+  runAction,
+} from '@test/support/user-actions';
 import { router } from 'expo-router';
 import { screen } from 'expo-router/testing-library';
 import { DeviceEventEmitter, Platform } from 'react-native';
@@ -23,11 +28,11 @@ testOnAndroid(
   'the back button asks before it discards typed text',
   async () => {
     await renderApp();
-    await press('Add circle');
-    await fill('Label', 'Depot');
+    await pressButton('Add circle');
+    await fillField('Label', 'Depot');
 
     await pressBackButton();
-    await confirm('Keep editing');
+    await confirmDialog('Keep editing');
 
     expect(screen.getByLabelText('Label')).toHaveDisplayValue('Depot');
   }
@@ -36,9 +41,9 @@ testOnAndroid(
 test('closed sheets leave nothing to go back to', async () => {
   const app = await renderApp({ items: [buildCircle()] });
   await app.tapMap();
-  await press('Add ring');
-  await press('Save');
-  await press('Close');
+  await pressButton('Add ring');
+  await pressButton('Save');
+  await pressButton('Close');
 
   expect(router.canGoBack()).toBe(false);
 });

@@ -1,11 +1,15 @@
 import { buildCircle, buildMarker, LONDON } from '@test/support/item-builders';
 import { renderApp } from '@test/support/render-app';
-import { choose, fill, press } from '@test/support/user-actions';
+import {
+  fillField,
+  pressButton,
+  selectOption,
+} from '@test/support/user-actions';
 import { screen } from 'expo-router/testing-library';
 
 async function openNewCircle() {
   const app = await renderApp();
-  await press('Add circle');
+  await pressButton('Add circle');
   return app;
 }
 
@@ -18,7 +22,7 @@ test('starts with a round radius that suits the zoom', async () => {
 test('previews the draft on the map without saving it', async () => {
   const app = await openNewCircle();
 
-  await fill('Radius', '3');
+  await fillField('Radius', '3');
 
   expect(app.map.props.circles).toMatchObject([{ radiusMeters: 3000 }]);
   expect(await app.readItems()).toEqual([]);
@@ -27,16 +31,16 @@ test('previews the draft on the map without saving it', async () => {
 test('Cancel discards the draft', async () => {
   const app = await openNewCircle();
 
-  await press('Cancel');
+  await pressButton('Cancel');
 
   expect(app.map.props.circles).toEqual([]);
 });
 
 test('Cancel returns the camera to where it was', async () => {
   const app = await openNewCircle();
-  await fill('Radius', '500');
+  await fillField('Radius', '500');
 
-  await press('Cancel');
+  await pressButton('Cancel');
 
   expect(app.map.cameraMoves.at(-1)).toEqual({ ...LONDON, zoom: 12 });
 });
@@ -44,17 +48,17 @@ test('Cancel returns the camera to where it was', async () => {
 test('accepts a decimal comma', async () => {
   const app = await openNewCircle();
 
-  await fill('Radius', '1,5');
-  await press('Save');
+  await fillField('Radius', '1,5');
+  await pressButton('Save');
 
   expect(await app.readItems()).toMatchObject([{ radiusValue: '1.5' }]);
 });
 
 test('a change of unit keeps the number and validates it again', async () => {
   await openNewCircle();
-  await fill('Radius', '6000');
+  await fillField('Radius', '6000');
 
-  await choose('mi');
+  await selectOption('mi');
 
   expect(screen.getByText('The largest radius is 5,000 mi.')).toBeOnTheScreen();
 });
@@ -72,9 +76,9 @@ test.each([
   '%s %j shows its error and disables Save',
   async (label, text, expectedError) => {
     await openNewCircle();
-    await choose('Coordinates');
+    await selectOption('Coordinates');
 
-    await fill(label, text);
+    await fillField(label, text);
 
     expect(screen.getByText(expectedError)).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();
@@ -83,11 +87,11 @@ test.each([
 
 test('Save brings a circle at typed coordinates into view', async () => {
   const app = await openNewCircle();
-  await choose('Coordinates');
-  await fill('Latitude', '-33,95');
-  await fill('Longitude', '151.14');
+  await selectOption('Coordinates');
+  await fillField('Latitude', '-33,95');
+  await fillField('Longitude', '151.14');
 
-  await press('Save');
+  await pressButton('Save');
 
   expect(app.map.props.circles).toMatchObject([
     { center: { lat: -33.95, lng: 151.14 } },
@@ -96,9 +100,9 @@ test('Save brings a circle at typed coordinates into view', async () => {
 
 test('a pasted pair fills both coordinate fields', async () => {
   await openNewCircle();
-  await choose('Coordinates');
+  await selectOption('Coordinates');
 
-  await fill('Longitude', `48°51'30"N 2°17'42"E`);
+  await fillField('Longitude', `48°51'30"N 2°17'42"E`);
 
   expect(screen.getByLabelText('Latitude')).toHaveDisplayValue('48.858333');
   expect(screen.getByLabelText('Longitude')).toHaveDisplayValue('2.295000');
@@ -106,12 +110,12 @@ test('a pasted pair fills both coordinate fields', async () => {
 
 test('a pair typed one character at a time is saved whole', async () => {
   const app = await openNewCircle();
-  await choose('Coordinates');
+  await selectOption('Coordinates');
   const text = '48.2, 16.37';
 
   for (let length = 1; length <= text.length; length += 1)
-    await fill('Latitude', text.slice(0, length));
-  await press('Save');
+    await fillField('Latitude', text.slice(0, length));
+  await pressButton('Save');
 
   expect(await app.readItems()).toMatchObject([
     { centerLat: 48.2, centerLng: 16.37 },
@@ -120,10 +124,10 @@ test('a pair typed one character at a time is saved whole', async () => {
 
 test('offers to swap a pair that has longitude first', async () => {
   await openNewCircle();
-  await choose('Coordinates');
-  await fill('Latitude', '151.14, -33.95');
+  await selectOption('Coordinates');
+  await fillField('Latitude', '151.14, -33.95');
 
-  await press('Use -33.950000, 151.140000');
+  await pressButton('Use -33.950000, 151.140000');
 
   expect(screen.getByLabelText('Latitude')).toHaveDisplayValue('-33.950000');
 });
@@ -132,10 +136,10 @@ test('an edit keeps the stored centre at full precision', async () => {
   const circle = buildCircle({ centerLat: 51.500000123456 });
   const app = await renderApp({ items: [circle] });
   await app.tapMap();
-  await press('Edit');
+  await pressButton('Edit');
 
-  await fill('Label', '  Depot ');
-  await press('Save');
+  await fillField('Label', '  Depot ');
+  await pressButton('Save');
 
   expect(await app.readItems()).toMatchObject([
     { id: circle.id, label: 'Depot', centerLat: circle.centerLat },
@@ -147,8 +151,8 @@ test('"Add circle here" centres the circle on the marker', async () => {
   const app = await renderApp({ items: [buildMarker(position)] });
   await app.tapMarker();
 
-  await press('Add circle here');
-  await press('Save');
+  await pressButton('Add circle here');
+  await pressButton('Save');
 
   expect(app.map.props.circles).toMatchObject([{ center: position }]);
 });

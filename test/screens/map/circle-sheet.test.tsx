@@ -1,6 +1,10 @@
 import { buildCircle, buildMarker, LONDON } from '@test/support/item-builders';
 import { renderApp } from '@test/support/render-app';
-import { choose, confirm, press } from '@test/support/user-actions';
+import {
+  confirmDialog,
+  pressButton,
+  selectOption,
+} from '@test/support/user-actions';
 import * as Clipboard from 'expo-clipboard';
 import { screen } from 'expo-router/testing-library';
 
@@ -39,7 +43,7 @@ test("gives a large circle's area on the Earth's surface", async () => {
 test('copies the coordinates', async () => {
   await openSheet([buildCircle()]);
 
-  await press('Copy coordinates');
+  await pressButton('Copy coordinates');
 
   expect(Clipboard.setStringAsync).toHaveBeenCalledWith('51.500000, -0.120000');
 });
@@ -48,7 +52,7 @@ test('"Move here" moves the centre to the map centre', async () => {
   const app = await openSheet([buildCircle()]);
   await app.panMap(NEW_CENTER);
 
-  await press('Move here');
+  await pressButton('Move here');
 
   expect(app.map.props.circles).toMatchObject([{ center: NEW_CENTER }]);
 });
@@ -56,8 +60,8 @@ test('"Move here" moves the centre to the map centre', async () => {
 test('a cancelled deletion keeps the circle', async () => {
   const app = await openSheet([buildCircle()]);
 
-  await press('Delete');
-  await confirm('Cancel');
+  await pressButton('Delete');
+  await confirmDialog('Cancel');
 
   expect(await app.readItems()).toHaveLength(1);
 });
@@ -65,8 +69,8 @@ test('a cancelled deletion keeps the circle', async () => {
 test('a confirmed deletion closes the sheet', async () => {
   await openSheet([buildCircle()]);
 
-  await press('Delete');
-  await confirm('Delete');
+  await pressButton('Delete');
+  await confirmDialog('Delete');
 
   expect(screen).toHavePathname('/');
 });
@@ -89,8 +93,8 @@ test('lists the markers inside, nearest first, with distance and bearing', async
 test('"Add ring" saves a larger circle on the same centre', async () => {
   const app = await openSheet([buildCircle()]);
 
-  await press('Add ring');
-  await press('Save');
+  await pressButton('Add ring');
+  await pressButton('Save');
 
   expect(app.map.props.circles).toMatchObject([
     { center: LONDON, radiusMeters: 2000 },
@@ -117,7 +121,7 @@ test('switches to another circle under the same tap', async () => {
     buildCircle({ label: 'Depot', radiusValue: '5', centerLat: 51.51 }),
   ]);
 
-  await choose('Depot · 5 km');
+  await selectOption('Depot · 5 km');
 
   expect(screen.getByRole('heading', { name: 'Depot' })).toBeOnTheScreen();
 });
@@ -125,9 +129,9 @@ test('switches to another circle under the same tap', async () => {
 test('one tap brings the other rings along after a move', async () => {
   const app = await openSheet(buildRings());
   await app.panMap(NEW_CENTER);
-  await press('Move here');
+  await pressButton('Move here');
 
-  await press('Bring the other 2 rings along');
+  await pressButton('Bring the other 2 rings along');
 
   expect(app.map.props.circles.map(({ center }) => center)).toEqual([
     NEW_CENTER,

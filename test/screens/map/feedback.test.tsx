@@ -2,9 +2,9 @@ import { buildMarker, LONDON } from '@test/support/item-builders';
 import { renderApp } from '@test/support/render-app';
 import {
   advanceTime,
-  choose,
-  press,
+  pressButton,
   runAction,
+  selectOption,
 } from '@test/support/user-actions';
 import * as Haptics from 'expo-haptics';
 import { fireEvent, screen } from 'expo-router/testing-library';
@@ -42,7 +42,7 @@ test('a later edit withdraws the Undo that would overwrite it', async () => {
   const app = await dragMarker();
   await app.tapMarker();
 
-  await choose('Blue');
+  await selectOption('Blue');
 
   expect(screen.queryByRole('button', { name: 'Undo' })).toBeNull();
 });
@@ -57,7 +57,7 @@ test('an edit of another item leaves Undo on offer', async () => {
 
 test('a tap on the lock beside a switch opens the Paywall', async () => {
   await renderApp();
-  await press('Add circle');
+  await pressButton('Add circle');
 
   fireEvent.press(screen.getByLabelText('Needs Premium'));
   await advanceTime();

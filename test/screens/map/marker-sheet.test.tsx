@@ -1,6 +1,10 @@
 import { buildCircle, buildMarker, LONDON } from '@test/support/item-builders';
 import { renderApp } from '@test/support/render-app';
-import { confirm, fill, press } from '@test/support/user-actions';
+import {
+  confirmDialog,
+  fillField,
+  pressButton,
+} from '@test/support/user-actions';
 import { screen } from 'expo-router/testing-library';
 
 import { getDestination } from '@/core/geo/sphere';
@@ -39,9 +43,9 @@ test('gives the distance outside the nearest circle', async () => {
 test('saves a label', async () => {
   const app = await openSheet(500);
 
-  await press('Edit label');
-  await fill('Label', 'Warehouse');
-  await confirm('Save');
+  await pressButton('Edit label');
+  await fillField('Label', 'Warehouse');
+  await confirmDialog('Save');
 
   expect(await app.readItems()).toContainEqual(
     expect.objectContaining({ kind: 'marker', label: 'Warehouse' })
@@ -52,7 +56,7 @@ test('"Move here" moves the marker without a drag', async () => {
   const app = await openSheet(500);
   await app.panMap(LONDON);
 
-  await press('Move here');
+  await pressButton('Move here');
 
   expect(app.map.props.markers).toMatchObject([LONDON]);
 });

@@ -1,6 +1,6 @@
 import { buildMarker } from '@test/support/item-builders';
 import { renderApp } from '@test/support/render-app';
-import { press } from '@test/support/user-actions';
+import { pressButton } from '@test/support/user-actions';
 import { screen } from 'expo-router/testing-library';
 
 import * as itemText from '@/features/map/presentation/item-text';
@@ -20,7 +20,7 @@ test('recovers from a render error with the items intact', async () => {
   expect(screen.getByText('Something went wrong')).toBeOnTheScreen();
 
   getItemTitle.mockRestore();
-  await press('Try again');
+  await pressButton('Try again');
 
   expect(screen.getByLabelText('Map')).toBeOnTheScreen();
   expect(app.map.props.markers).toEqual([marker]);

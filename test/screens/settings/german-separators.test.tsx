@@ -1,6 +1,6 @@
 import { buildCircle, buildMarker } from '@test/support/item-builders';
 import { renderApp } from '@test/support/render-app';
-import { fill, press } from '@test/support/user-actions';
+import { fillField, pressButton } from '@test/support/user-actions';
 import { screen } from 'expo-router/testing-library';
 
 const locale = {
@@ -26,9 +26,9 @@ it.each([
 ])('stores the typed radius %s as %s', async (text, radiusValue) => {
   const app = await renderApp({ locale });
 
-  await press('Add circle');
-  await fill('Radius', text);
-  await press('Save');
+  await pressButton('Add circle');
+  await fillField('Radius', text);
+  await pressButton('Save');
 
   expect(await app.readItems()).toMatchObject([{ radiusValue }]);
 });
@@ -36,8 +36,8 @@ it.each([
 it('groups the limit in a radius error', async () => {
   await renderApp({ locale });
 
-  await press('Add circle');
-  await fill('Radius', '9000');
+  await pressButton('Add circle');
+  await fillField('Radius', '9000');
 
   expect(screen.getByText('The largest radius is 8.000 km.')).toBeOnTheScreen();
 });
@@ -46,7 +46,7 @@ it('groups the count in the confirmation of Delete all', async () => {
   const items = Array.from({ length: 1200 }, () => buildMarker());
   await renderApp({ locale, items, url: '/settings' });
 
-  await press('Delete all circles and markers');
+  await pressButton('Delete all circles and markers');
 
   expect(screen.getByText(/^1\.200 markers will be/)).toBeOnTheScreen();
 });

@@ -3,10 +3,10 @@ import { renderApp } from '@test/support/render-app';
 import { readStoredSettings } from '@test/support/stored-settings';
 import {
   advanceTime,
-  choose,
-  confirm,
-  press,
-  toggle,
+  confirmDialog,
+  pressButton,
+  selectOption,
+  toggleSwitch,
 } from '@test/support/user-actions';
 import { screen } from 'expo-router/testing-library';
 
@@ -15,24 +15,18 @@ import { SWATCH_COLORS } from '@/features/map/domain/models/swatch';
 
 const DELETE_ALL = 'Delete all circles and markers';
 
-jest.mock('expo-constants', () => ({
-  ...jest.requireActual('expo-constants'),
-  __esModule: true,
-  default: { expoConfig: { version: '3.2.1' } },
-}));
-
 async function renderSettings(options?: Parameters<typeof renderApp>[0]) {
   const app = await renderApp(options);
-  await press('Settings');
+  await pressButton('Settings');
   return app;
 }
 
 it('gives a new circle the default unit, also after a restart', async () => {
   const app = await renderSettings();
 
-  await choose('ft');
+  await selectOption('ft');
   await app.restart();
-  await press('Add circle');
+  await pressButton('Add circle');
 
   expect(screen.getByRole('radio', { name: 'ft' })).toBeChecked();
 });
@@ -41,8 +35,8 @@ it('gives only new markers the default colour', async () => {
   const marker = buildMarker({ lat: 51.51 });
   const app = await renderSettings({ items: [marker] });
 
-  await choose('Teal');
-  await press('Back');
+  await selectOption('Teal');
+  await pressButton('Back');
   await app.longPressMap();
 
   expect(app.map.props.markers.map(({ color }) => color).sort()).toEqual([
@@ -55,7 +49,7 @@ it('opens the Paywall from the locked fill switch, and keeps fill on', async () 
   const app = await renderSettings();
   expect(screen.getByLabelText('Needs Premium')).toBeOnTheScreen();
 
-  await toggle('Circle fill');
+  await toggleSwitch('Circle fill');
 
   expect(screen).toHavePathname('/paywall');
   expect((await readStoredSettings(app.storage)).fillEnabled).not.toBe(false);
@@ -66,7 +60,7 @@ it.each(['active', 'grace'] as const)(
   async (entitlement) => {
     const app = await renderSettings({ entitlement, items: [buildCircle()] });
 
-    await toggle('Circle fill');
+    await toggleSwitch('Circle fill');
     await app.restart();
 
     expect(app.map.props.circles[0].fillColor).toMatch(/00$/);
@@ -77,7 +71,7 @@ it('shows a setting that could not be saved', async () => {
   const app = await renderSettings();
   app.storage.shouldFailWrite = () => true;
 
-  await choose('ft');
+  await selectOption('ft');
 
   expect(screen.getByText(/Couldn't save your changes/)).toBeOnTheScreen();
 });
@@ -92,8 +86,8 @@ it('shows the consent notice and the installed version', async () => {
 it("shows a package's licence text", async () => {
   await renderSettings();
 
-  await press('Open-source licences');
-  await press(/^abort-controller/);
+  await pressButton('Open-source licences');
+  await pressButton(/^abort-controller/);
 
   expect(screen.getByText(/Permission is hereby granted/)).toBeOnTheScreen();
 });
@@ -110,11 +104,11 @@ describe(DELETE_ALL, () => {
   it('gives the counts, and keeps the items on Cancel', async () => {
     const app = await renderSettings({ items });
 
-    await press(DELETE_ALL);
+    await pressButton(DELETE_ALL);
     expect(
       screen.getByText(/^2 circles and 1 marker will be removed/)
     ).toBeOnTheScreen();
-    await confirm('Cancel');
+    await confirmDialog('Cancel');
 
     expect(await app.readItems()).toHaveLength(3);
   });
@@ -122,7 +116,7 @@ describe(DELETE_ALL, () => {
   it('says how long Undo is offered', async () => {
     await renderSettings({ items });
 
-    await press(DELETE_ALL);
+    await pressButton(DELETE_ALL);
 
     expect(screen.getByText(/undo this for 5 seconds/)).toBeOnTheScreen();
   });
@@ -130,8 +124,8 @@ describe(DELETE_ALL, () => {
   it('deletes at once, and offers Undo for 5 seconds', async () => {
     const app = await renderSettings({ items });
 
-    await press(DELETE_ALL);
-    await confirm('Delete all');
+    await pressButton(DELETE_ALL);
+    await confirmDialog('Delete all');
     expect(await app.readItems()).toEqual([]);
     expect(
       screen.getByText('2 circles and 1 marker deleted')
@@ -143,11 +137,11 @@ describe(DELETE_ALL, () => {
 
   it('restores identical records with Undo on the map', async () => {
     const app = await renderSettings({ items });
-    await press(DELETE_ALL);
-    await confirm('Delete all');
+    await pressButton(DELETE_ALL);
+    await confirmDialog('Delete all');
 
-    await press('Back');
-    await press('Undo');
+    await pressButton('Back');
+    await pressButton('Undo');
 
     expect(new Set(await app.readItems())).toEqual(new Set(items));
   });

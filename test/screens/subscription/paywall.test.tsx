@@ -1,5 +1,10 @@
 import { renderApp } from '@test/support/render-app';
-import { choose, fill, press, runAction } from '@test/support/user-actions';
+import {
+  fillField,
+  pressButton,
+  runAction,
+  selectOption,
+} from '@test/support/user-actions';
 import { router } from 'expo-router';
 import { fireEvent, screen, within } from 'expo-router/testing-library';
 import * as WebBrowser from 'expo-web-browser';
@@ -10,7 +15,7 @@ jest.mock('expo-web-browser', () => ({
 
 async function openPaywall() {
   const { subscription } = await renderApp();
-  await press(/See plans/);
+  await pressButton(/See plans/);
   return {
     ...subscription,
     findRequest: (path: string) =>
@@ -23,7 +28,7 @@ it('shows the prices, the saving and the terms of the chosen plan', async () => 
   expect(screen.getByText('Save 44%')).toBeVisible();
   expect(screen.getByText(/^Renews at \$19.99 a year/)).toBeVisible();
 
-  await choose('Monthly');
+  await selectOption('Monthly');
 
   expect(screen.getByText(/^Renews at \$2.99 a month/)).toBeVisible();
 });
@@ -31,24 +36,24 @@ it('shows the prices, the saving and the terms of the chosen plan', async () => 
 it('loads the plans again after a failure', async () => {
   const { subscription } = await renderApp();
   subscription.server.faults.set('/plans', 'unreachable');
-  await press(/See plans/);
+  await pressButton(/See plans/);
   subscription.server.faults.clear();
 
-  await press('Try again');
+  await pressButton('Try again');
 
   expect(screen.getByText('$19.99')).toBeVisible();
 });
 
 it('returns to a half-filled Circle Editor after a purchase', async () => {
   await renderApp();
-  await press('Add circle');
-  await fill('Label', 'Draft');
+  await pressButton('Add circle');
+  await fillField('Label', 'Draft');
   await runAction(() =>
     fireEvent(screen.getByLabelText('Follow my location'), 'valueChange', true)
   );
 
-  await press('Subscribe');
-  await press('Continue');
+  await pressButton('Subscribe');
+  await pressButton('Continue');
 
   expect(screen.getByLabelText('Label')).toHaveDisplayValue('Draft');
   expect(screen.queryByLabelText('Needs Premium')).toBeNull();
@@ -56,9 +61,9 @@ it('returns to a half-filled Circle Editor after a purchase', async () => {
 
 it('starts no checkout with a malformed e-mail', async () => {
   const { findRequest } = await openPaywall();
-  await fill('E-mail', 'name@');
+  await fillField('E-mail', 'name@');
 
-  await press('Subscribe');
+  await pressButton('Subscribe');
 
   expect(screen.getByText(/^Enter an e-mail address/)).toBeVisible();
   expect(findRequest('/checkout')).toBeUndefined();
@@ -66,13 +71,13 @@ it('starts no checkout with a malformed e-mail', async () => {
 
 it('shows the e-mail back, and saves a correction', async () => {
   const { findRequest } = await openPaywall();
-  await fill('E-mail', 'Nmae@example.com');
-  await press('Subscribe');
+  await fillField('E-mail', 'Nmae@example.com');
+  await pressButton('Subscribe');
   expect(screen.getByText('nmae@example.com')).toBeVisible();
 
-  await press('Change e-mail');
-  await fill('E-mail', 'name@example.com');
-  await press('Save e-mail');
+  await pressButton('Change e-mail');
+  await fillField('E-mail', 'name@example.com');
+  await pressButton('Save e-mail');
 
   expect(screen.getByText('name@example.com')).toBeVisible();
   expect(findRequest('/subscription/email')?.body).toMatchObject({
@@ -83,12 +88,12 @@ it('shows the e-mail back, and saves a correction', async () => {
 it('keeps the typed e-mail, and drops the failure, when it reopens', async () => {
   const { store } = await openPaywall();
   store.outcome = 'declined';
-  await fill('E-mail', 'name@example.com');
-  await press('Subscribe');
+  await fillField('E-mail', 'name@example.com');
+  await pressButton('Subscribe');
   expect(screen.getByText(/didn't go through/)).toBeVisible();
 
-  await press('Close');
-  await press(/See plans/);
+  await pressButton('Close');
+  await pressButton(/See plans/);
 
   expect(screen.queryByText(/didn't go through/)).toBeNull();
   expect(screen.getByLabelText('E-mail')).toHaveDisplayValue(
@@ -99,12 +104,12 @@ it('keeps the typed e-mail, and drops the failure, when it reopens', async () =>
 it('shows the e-mail of a pending purchase that clears after it closed', async () => {
   const { store, server } = await openPaywall();
   store.outcome = 'pending';
-  await fill('E-mail', 'name@example.com');
-  await press('Subscribe');
-  await press('Continue');
+  await fillField('E-mail', 'name@example.com');
+  await pressButton('Subscribe');
+  await pressButton('Continue');
 
   await runAction(() => server.setStatus('active'));
-  await press('View');
+  await pressButton('View');
 
   expect(screen.getByText('name@example.com')).toBeVisible();
 });
@@ -112,9 +117,9 @@ it('shows the e-mail of a pending purchase that clears after it closed', async (
 it('goes back to the plans from a pending purchase', async () => {
   const { store, server } = await openPaywall();
   store.outcome = 'pending';
-  await press('Subscribe');
+  await pressButton('Subscribe');
 
-  await press('Back to plans');
+  await pressButton('Back to plans');
 
   expect(screen.getByRole('button', { name: 'Subscribe' })).toBeVisible();
   expect(server.listeners.size).toBe(0);
@@ -134,7 +139,7 @@ it("opens no second Paywall for the checkout's return link", async () => {
   await openPaywall();
 
   await runAction(() => router.navigate('/paywall?outcome=approved'));
-  await press('Close');
+  await pressButton('Close');
 
   expect(screen.queryByRole('button', { name: 'Subscribe' })).toBeNull();
 });
@@ -142,9 +147,9 @@ it("opens no second Paywall for the checkout's return link", async () => {
 it('shows a spinner in Subscribe, which starts no second checkout', async () => {
   const { server, store } = await openPaywall();
   store.outcome = 'stalled';
-  await press('Subscribe');
+  await pressButton('Subscribe');
 
-  await press('Subscribe');
+  await pressButton('Subscribe');
 
   const button = screen.getByRole('button', { name: 'Subscribe' });
   expect(within(button).getByLabelText(/^Loading/)).toBeOnTheScreen();

@@ -1,23 +1,23 @@
 import { RESTORE_CODE } from '@dev/adapters/subscription/in-process-server';
 import { renderApp } from '@test/support/render-app';
-import { fill, press } from '@test/support/user-actions';
+import { fillField, pressButton } from '@test/support/user-actions';
 import { screen } from 'expo-router/testing-library';
 
 async function openFromSettings(entitlement: 'none' | 'active' = 'none') {
   const { subscription } = await renderApp({ entitlement });
-  await press('Settings');
-  await press('Manage or restore');
+  await pressButton('Settings');
+  await pressButton('Manage or restore');
   return subscription;
 }
 
 async function requestCode() {
-  await fill('E-mail', 'name@example.com');
-  await press('Send code');
+  await fillField('E-mail', 'name@example.com');
+  await pressButton('Send code');
 }
 
 async function redeemCode(code: string) {
-  await fill('Code', code);
-  await press('Restore');
+  await fillField('Code', code);
+  await pressButton('Restore');
 }
 
 it('accepts the right code after a wrong one, and returns to Settings', async () => {
@@ -33,8 +33,8 @@ it('accepts the right code after a wrong one, and returns to Settings', async ()
 
 it('closes the Paywall too when it started there', async () => {
   await renderApp();
-  await press(/See plans/);
-  await press('Restore');
+  await pressButton(/See plans/);
+  await pressButton('Restore');
   await requestCode();
 
   await redeemCode(RESTORE_CODE);
@@ -51,7 +51,7 @@ it('reports the daily cap on new codes', async () => {
     data: { code: 'rate_limited' },
   });
 
-  await press('Send a new code');
+  await pressButton('Send a new code');
 
   expect(screen.getByText(/^Too many tries/)).toBeVisible();
 });
@@ -72,7 +72,7 @@ it('restores from the store account', async () => {
   const { store } = await openFromSettings();
   store.hasSubscription = true;
 
-  await press(/^Restore from the store/);
+  await pressButton(/^Restore from the store/);
 
   expect(screen.getByText(/^Annual plan, active until/)).toBeVisible();
 });

@@ -35,6 +35,8 @@ export const mapText = {
 
   'map.name': 'Map',
   'map.cluster': { one: '1 item', other: '{count} items' },
+  'map.thousands': '{count}k',
+  'map.millions': '{count}M',
   'map.scale': '{value} {unit}',
   'map.zoomIn': 'Zoom in',
   'map.zoomOut': 'Zoom out',

@@ -7,7 +7,7 @@ import { AppText } from '@/core/components/app-text';
 import { useCoreServices } from '@/core/context/core-context';
 import { useAppSize } from '@/core/theme/app-size';
 import { createStyles } from '@/core/theme/create-styles';
-import { useTheme } from '@/core/theme/theme';
+import { useAppTheme } from '@/core/theme/theme';
 
 export function SnackbarView({
   bottomOffset,
@@ -16,7 +16,7 @@ export function SnackbarView({
 }): ReactNode {
   const { notificationStore, translate: t } = useCoreServices();
   const styles = useStyles();
-  const { maxChromeFontScale, sizes, spacing } = useTheme();
+  const { maxChromeFontScale, sizes, spacing } = useAppTheme();
   // Paper's iOS surface is two views, of which `maxWidth` reaches only one.
   const width = Math.min(useAppSize().width, sizes.sidePanel) - 2 * spacing.lg;
   const snackbar = useStore(notificationStore, (state) => state.snackbar);

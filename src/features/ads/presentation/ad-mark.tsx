@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { AppText } from '@/core/components/app-text';
 import { useTranslate } from '@/core/i18n/use-translate';
 import { createStyles } from '@/core/theme/create-styles';
-import { useTheme } from '@/core/theme/theme';
+import { useAppTheme } from '@/core/theme/theme';
 
 export function AdMark(): ReactNode {
   const t = useTranslate();
@@ -13,7 +13,7 @@ export function AdMark(): ReactNode {
       <AppText
         variant="small"
         color="textSecondary"
-        maxFontSizeMultiplier={useTheme().maxChromeFontScale}
+        maxFontSizeMultiplier={useAppTheme().maxChromeFontScale}
       >
         {t('ads.mark')}
       </AppText>

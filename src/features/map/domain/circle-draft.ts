@@ -1,6 +1,7 @@
 import { err, ok, Result } from 'neverthrow';
 
 import {
+  type Axis,
   type CoordinateError,
   parseCoordinates,
   parseDegrees,
@@ -20,8 +21,6 @@ import type { SwatchColor } from './models/swatch';
 export const CENTER_MODES = ['map', 'location', 'coordinates'] as const;
 
 export type CenterMode = (typeof CENTER_MODES)[number];
-
-export type Axis = keyof LatLng;
 
 /** The Circle Editor's fields, as typed. */
 export interface CircleDraft {

@@ -36,7 +36,7 @@ export interface MapViewHandle {
 }
 
 /** The contract of the map adapter, which fills its parent. */
-export interface MapViewProps {
+export interface MapAdapterProps {
   readonly initialCamera: Camera;
   readonly mapStyle: MapStyle;
   /**

@@ -1,7 +1,7 @@
 import type { ComponentType, RefAttributes } from 'react';
 
-import type { MapViewHandle, MapViewProps } from '../domain/map-view';
+import type { MapAdapterProps, MapViewHandle } from '../domain/map-view';
 
 export type MapViewComponent = ComponentType<
-  MapViewProps & RefAttributes<MapViewHandle>
+  MapAdapterProps & RefAttributes<MapViewHandle>
 >;

@@ -6,12 +6,12 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from '@/core/components/app-text';
 import { CardSegment } from '@/core/components/card';
-import { Icon } from '@/core/components/icon';
 import { ListRow } from '@/core/components/list-row';
 import { Page } from '@/core/components/page';
+import { ThemedIcon } from '@/core/components/themed-icon';
 import { useTranslate } from '@/core/i18n/use-translate';
 import { createStyles } from '@/core/theme/create-styles';
-import { useTheme } from '@/core/theme/theme';
+import { useAppTheme } from '@/core/theme/theme';
 
 import catalog from '../domain/licence-catalog.json';
 import { getLicenceText } from '../domain/licences';
@@ -19,7 +19,7 @@ import { getLicenceText } from '../domain/licences';
 export function LicencesScreen(): ReactNode {
   const t = useTranslate();
   const styles = useStyles();
-  const { spacing } = useTheme();
+  const { spacing } = useAppTheme();
   const insets = useSafeAreaInsets();
   const [expansionByName, setExpansionByName] = useState<
     Record<string, boolean>
@@ -49,7 +49,7 @@ export function LicencesScreen(): ReactNode {
                 subtitle={item.licence}
                 aria-expanded={isExpanded}
                 trailing={
-                  <Icon
+                  <ThemedIcon
                     icon={isExpanded ? ChevronUp : ChevronDown}
                     color="textSecondary"
                     size="iconSmall"

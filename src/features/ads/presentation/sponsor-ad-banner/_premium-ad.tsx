@@ -7,7 +7,7 @@ import { Touchable } from '@/core/components/touchable';
 import { useTranslate } from '@/core/i18n/use-translate';
 import { useAppSize } from '@/core/theme/app-size';
 import { createStyles } from '@/core/theme/create-styles';
-import { useTheme } from '@/core/theme/theme';
+import { useAppTheme } from '@/core/theme/theme';
 import { openPaywall } from '@/features/subscription/presentation/open-paywall';
 
 import { AdMark } from '../ad-mark';
@@ -18,7 +18,7 @@ const FULL_LAYOUT_WIDTH = 360;
 export function PremiumAd(): ReactNode {
   const t = useTranslate();
   const styles = useStyles();
-  const { sizes, maxChromeFontScale } = useTheme();
+  const { sizes, maxChromeFontScale } = useAppTheme();
   const { width } = useAppSize();
   const { fontScale } = useWindowDimensions();
   const fitsFullLayout =

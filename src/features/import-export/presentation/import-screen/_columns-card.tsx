@@ -3,9 +3,9 @@ import { Fragment, type ReactNode, useState } from 'react';
 
 import { AppText } from '@/core/components/app-text';
 import { Card, Separator } from '@/core/components/card';
-import { Icon } from '@/core/components/icon';
 import { ListRow } from '@/core/components/list-row';
 import { SectionTitle } from '@/core/components/section-title';
+import { ThemedIcon } from '@/core/components/themed-icon';
 import { useTranslate } from '@/core/i18n/use-translate';
 import { createStyles } from '@/core/theme/create-styles';
 
@@ -53,7 +53,7 @@ export function ColumnsCard({
             >
               {name}
             </AppText>
-            <Icon
+            <ThemedIcon
               icon={ChevronsUpDown}
               color="textSecondary"
               size="iconSmall"

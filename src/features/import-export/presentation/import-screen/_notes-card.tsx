@@ -7,7 +7,7 @@ import { IconBadge } from '@/core/components/icon-badge';
 import { ListRow } from '@/core/components/list-row';
 import { SectionTitle } from '@/core/components/section-title';
 import { useTranslate } from '@/core/i18n/use-translate';
-import { useTheme } from '@/core/theme/theme';
+import { useAppTheme } from '@/core/theme/theme';
 import { MAX_LABEL_LENGTH } from '@/features/map/domain/models/map-item';
 
 import type {
@@ -27,7 +27,7 @@ interface NotesCardProps {
 /** What will be skipped or changed, why, and where it is in the file. */
 export function NotesCard({ plan, isTable }: NotesCardProps): ReactNode {
   const t = useTranslate();
-  const { colors } = useTheme();
+  const { colors } = useAppTheme();
 
   function describeRecords({ count, recordNumbers }: Note): string {
     const list = [...new Set(recordNumbers)].join(', ');

@@ -11,7 +11,7 @@ import { StatusPanel } from '@/core/components/status-panel';
 import { useTranslate } from '@/core/i18n/use-translate';
 import { goBack } from '@/core/navigation/go-back';
 import { createStyles } from '@/core/theme/create-styles';
-import { useTheme } from '@/core/theme/theme';
+import { useAppTheme } from '@/core/theme/theme';
 
 import { useImportExportServices } from '../import-export-context';
 import { PreviewPage } from './_preview-page';
@@ -25,7 +25,7 @@ interface ImportScreenProps {
 export function ImportScreen({ source }: ImportScreenProps): ReactNode {
   const t = useTranslate();
   const styles = useStyles();
-  const { colors } = useTheme();
+  const { colors } = useAppTheme();
   const { importStore } = useImportExportServices();
   const { step, pickFile, openSource, resetImport } = useStore(importStore);
 

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 
 import { IconButton } from '@/core/components/icon-button';
 import { useCoreServices } from '@/core/context/core-context';
-import { mergeBounds } from '@/core/geo/bounds';
+import { getPointBounds, mergeBounds } from '@/core/geo/bounds';
 import type { LatLng } from '@/core/geo/lat-lng';
 import { formatSquareMeters } from '@/features/map/domain/measurement-format';
 import type { Circle } from '@/features/map/domain/models/map-item';
@@ -34,14 +34,7 @@ export function CoverageSummary({
     formatSquareMeters(squareMeters, unit, locale.separators);
 
   function zoomToOutline(outline: readonly LatLng[]): void {
-    const bounds = mergeBounds(
-      outline.map(({ lat, lng }) => ({
-        south: lat,
-        west: lng,
-        north: lat,
-        east: lng,
-      }))
-    );
+    const bounds = mergeBounds(outline.map(getPointBounds));
     if (bounds) fitBounds(bounds);
   }
 

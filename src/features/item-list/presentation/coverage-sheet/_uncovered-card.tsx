@@ -10,7 +10,7 @@ import { IconButton } from '@/core/components/icon-button';
 import { ListRow } from '@/core/components/list-row';
 import { useTranslate } from '@/core/i18n/use-translate';
 import { createStyles } from '@/core/theme/create-styles';
-import { useTheme } from '@/core/theme/theme';
+import { useAppTheme } from '@/core/theme/theme';
 import { ExportDialog } from '@/features/import-export/presentation/components/export-dialog';
 import type { Marker } from '@/features/map/domain/models/map-item';
 
@@ -25,7 +25,7 @@ export function UncoveredCard({
 }: UncoveredCardProps): ReactNode {
   const t = useTranslate();
   const styles = useStyles();
-  const { colors } = useTheme();
+  const { colors } = useAppTheme();
   const [isExporting, setIsExporting] = useState(false);
   const count = uncoveredMarkers.length;
   const subtitle = t('coverage.coveredShare', {

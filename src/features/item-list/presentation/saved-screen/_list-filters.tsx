@@ -3,9 +3,9 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 
 import { Card } from '@/core/components/card';
-import { Icon } from '@/core/components/icon';
 import { ListRow } from '@/core/components/list-row';
 import { SegmentedControl } from '@/core/components/segmented-control';
+import { ThemedIcon } from '@/core/components/themed-icon';
 import { useTranslate } from '@/core/i18n/use-translate';
 import { createStyles } from '@/core/theme/create-styles';
 
@@ -33,7 +33,7 @@ export function ListFilters({
           <ListRow
             title={t('saved.oneSpot')}
             subtitle={t('saved.listEverything')}
-            trailing={<Icon icon={X} color="textSecondary" />}
+            trailing={<ThemedIcon icon={X} color="textSecondary" />}
             onPress={() => router.setParams({ bounds: undefined })}
           />
         </Card>

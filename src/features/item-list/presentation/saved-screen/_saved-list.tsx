@@ -15,7 +15,7 @@ import type { LatLng } from '@/core/geo/lat-lng';
 import { useRowLimit } from '@/core/hooks/use-row-limit';
 import { useTranslate } from '@/core/i18n/use-translate';
 import { createStyles } from '@/core/theme/create-styles';
-import { useTheme } from '@/core/theme/theme';
+import { useAppTheme } from '@/core/theme/theme';
 
 import {
   getSectionRows,
@@ -46,7 +46,7 @@ export function SavedList({
 }: SavedListProps): ReactNode {
   const t = useTranslate();
   const styles = useStyles();
-  const { spacing } = useTheme();
+  const { spacing } = useAppTheme();
   const insets = useSafeAreaInsets();
   const listRef = useRef<FlashListRef<SectionRow>>(null);
   const { rowLimit, raiseRowLimit } = useRowLimit(

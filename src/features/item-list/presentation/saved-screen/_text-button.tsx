@@ -2,7 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 
 import { AppText } from '@/core/components/app-text';
-import { Icon } from '@/core/components/icon';
+import { ThemedIcon } from '@/core/components/themed-icon';
 import { Touchable } from '@/core/components/touchable';
 import { createStyles } from '@/core/theme/create-styles';
 
@@ -27,7 +27,7 @@ export function TextButton({
       onPress={onPress}
       style={useStyles().button}
     >
-      <Icon icon={icon} color="primary" size="iconSmall" />
+      <ThemedIcon icon={icon} color="primary" size="iconSmall" />
       <AppText variant="label" color="primary">
         {label}
       </AppText>

@@ -9,9 +9,9 @@ import { StyleSheet } from 'react-native';
 import MapView, { type MapType, PROVIDER_GOOGLE } from 'react-native-maps';
 
 import { useTranslate } from '@/core/i18n/use-translate';
-import { useTheme } from '@/core/theme/theme';
+import { useAppTheme } from '@/core/theme/theme';
 
-import type { MapViewProps } from '../../domain/map-view';
+import type { MapAdapterProps } from '../../domain/map-view';
 import {
   type MapStyle,
   MAX_ZOOM,
@@ -52,8 +52,8 @@ const FIXED_PROPS = {
 } as const;
 
 interface MapSurfaceProps {
-  readonly mapProps: MapViewProps;
-  readonly getProps: () => MapViewProps;
+  readonly mapProps: MapAdapterProps;
+  readonly getProps: () => MapAdapterProps;
   readonly cameraController: CameraController;
 }
 
@@ -64,7 +64,7 @@ export function MapSurface({
   cameraController,
 }: MapSurfaceProps): ReactNode {
   const t = useTranslate();
-  const colorScheme = useTheme().isDark ? 'dark' : 'light';
+  const colorScheme = useAppTheme().isDark ? 'dark' : 'light';
   const mapRef = useRef<MapView>(null);
   const [initialCamera] = useState(() =>
     toNativeCamera(cameraController.getCamera())

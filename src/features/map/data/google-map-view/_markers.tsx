@@ -8,7 +8,7 @@ import {
 } from 'react-native-maps';
 import { SvgXml } from 'react-native-svg';
 
-import type { MapViewProps } from '../../domain/map-view';
+import type { MapAdapterProps } from '../../domain/map-view';
 import type { Marker } from '../../domain/models/map-item';
 import { getSwatchName, SWATCH_COLORS } from '../../domain/models/swatch';
 import type { Cluster } from '../../domain/models/visible-items';
@@ -26,7 +26,7 @@ const Z_INDEXES = { cluster: 1, pin: 2, selectedPin: 3 };
 
 interface SharedProps {
   readonly title?: string;
-  readonly getProps: () => MapViewProps;
+  readonly getProps: () => MapAdapterProps;
 }
 
 interface PinMarkerProps extends SharedProps {

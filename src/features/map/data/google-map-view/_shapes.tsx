@@ -4,7 +4,7 @@ import { Circle, Polygon } from 'react-native-maps';
 
 import { findEnclosedPole, getCircleOutline } from '@/core/geo/circle-outline';
 import type { LatLng } from '@/core/geo/lat-lng';
-import { useTheme } from '@/core/theme/theme';
+import { useAppTheme } from '@/core/theme/theme';
 
 import type { AreaOverlay, CircleOverlay } from '../../domain/map-view';
 import { toNativeLatLng } from './coordinates';
@@ -69,7 +69,7 @@ export const AreaShape = memo(function AreaShape({
 }: {
   readonly area: AreaOverlay;
 }): ReactNode {
-  const { sizes } = useTheme();
+  const { sizes } = useAppTheme();
   // Android throws on a Polygon without vertices.
   if (outline.length === 0) return null;
   const hasPoleFill = enclosesPole(outline);

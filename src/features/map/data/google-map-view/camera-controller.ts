@@ -1,4 +1,4 @@
-import type { MapViewHandle, MapViewProps } from '../../domain/map-view';
+import type { MapAdapterProps, MapViewHandle } from '../../domain/map-view';
 import {
   applyLayout,
   type Camera,
@@ -37,9 +37,9 @@ export interface CameraController extends MapViewHandle {
   handleMoveEnd(): void;
 }
 
-/** Implements the camera half of `MapViewProps` on the native map's events. */
+/** Implements the camera half of `MapAdapterProps` on the native map's events. */
 export function createCameraController(
-  getProps: () => MapViewProps
+  getProps: () => MapAdapterProps
 ): CameraController {
   let { initialCamera: restingCamera, padding } = getProps();
   let map: NativeMap | undefined;

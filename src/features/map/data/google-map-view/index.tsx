@@ -7,9 +7,9 @@ import {
 } from 'react';
 import { Platform } from 'react-native';
 
-import { useTheme } from '@/core/theme/theme';
+import { useAppTheme } from '@/core/theme/theme';
 
-import type { MapViewHandle, MapViewProps } from '../../domain/map-view';
+import type { MapAdapterProps, MapViewHandle } from '../../domain/map-view';
 import { MapSurface } from './_map-surface';
 import { createCameraController } from './camera-controller';
 import { useLatestValue } from './use-latest-value';
@@ -18,8 +18,8 @@ import { useLatestValue } from './use-latest-value';
 export function GoogleMapView({
   ref,
   ...mapProps
-}: MapViewProps & RefAttributes<MapViewHandle>): ReactNode {
-  const { isDark } = useTheme();
+}: MapAdapterProps & RefAttributes<MapViewHandle>): ReactNode {
+  const { isDark } = useAppTheme();
   const getProps = useLatestValue(mapProps);
   const [cameraController] = useState(() => createCameraController(getProps));
   useImperativeHandle(ref, () => cameraController, [cameraController]);

@@ -2,7 +2,7 @@ import { useEffect, useMemo, useRef, useState } from 'react';
 
 import type { LatLng } from '@/core/geo/lat-lng';
 
-import type { MapViewProps } from '../../domain/map-view';
+import type { MapAdapterProps } from '../../domain/map-view';
 
 /** How long a long press waits for the start of a marker drag. */
 export const DRAG_START_TIMEOUT_MS = 150;
@@ -20,7 +20,7 @@ export interface MarkerGestures {
  * replaces the marker's view, which would end the drag.
  */
 export function useMarkerGestures(
-  getProps: () => MapViewProps,
+  getProps: () => MapAdapterProps,
   selectedMarkerId: string | undefined
 ): { gestures: MarkerGestures; selectedMarkerId?: string } {
   const [selectionAtDragStart, setSelectionAtDragStart] = useState<{

@@ -1,4 +1,4 @@
-import { fromThrowable } from 'neverthrow';
+import { parseJson } from '@/core/storage/parse-json';
 
 import type { MapItem } from '../../domain/models/map-item';
 import { decodeRecord, IMPORT_ID_INDEX } from './record-codec';
@@ -6,8 +6,6 @@ import { decodeRecord, IMPORT_ID_INDEX } from './record-codec';
 // JSON escapes the quotes inside a string, so no label can match this.
 const RECORD_START_PATTERN = /(?=\["(?:circle|marker)",)/;
 const RECORD_PATTERN = /^\[(?:"(?:[^"\\]|\\.)*"|[^"\]])*\]/;
-
-const parseJson = fromThrowable((text: string): unknown => JSON.parse(text));
 
 interface DecodedShard {
   readonly items: MapItem[];
@@ -21,7 +19,7 @@ export function decodeShard(
   idPrefix: string,
   unfinishedImportIds: ReadonlySet<unknown>
 ): DecodedShard {
-  const value = parseJson(text).unwrapOr(undefined);
+  const value = parseJson(text);
   const records: unknown[] = Array.isArray(value)
     ? value
     : recoverRecords(text);
@@ -47,6 +45,6 @@ export function decodeShard(
 function recoverRecords(text: string): unknown[] {
   return text.split(RECORD_START_PATTERN).map((segment) => {
     const recordText = RECORD_PATTERN.exec(segment)?.[0] ?? '';
-    return parseJson(recordText).unwrapOr(undefined);
+    return parseJson(recordText);
   });
 }

@@ -14,6 +14,9 @@ import type { MapItem } from '../../domain/models/map-item';
 import { encodeShard, type Shard, type ShardTable } from './shard-table';
 import { JOURNAL_KEY_PREFIX, QUARANTINE_KEY_PREFIX } from './storage-keys';
 
+/** Each report renders a screen, which takes longer than writing a shard. */
+const PROGRESS_REPORT_COUNT = 20;
+
 /** Every imported record repeats the id. A UUID ends in 48 random bits. */
 const IMPORT_ID_LENGTH = 12;
 
@@ -127,11 +130,13 @@ export class ShardWriter implements ItemWriter {
     shards: readonly Shard[],
     { signal, onProgress }: TaskOptions
   ): Promise<TaskOutcome | 'failed'> {
+    const reportInterval = Math.ceil(shards.length / PROGRESS_REPORT_COUNT);
     for (const [index, shard] of shards.entries()) {
       if (signal?.aborted) break;
       this.enqueueShard(shard);
       if (!(await this.waitForWrite(shard.key))) return 'failed';
-      onProgress?.((index + 1) / shards.length);
+      if (index % reportInterval === 0)
+        onProgress?.((index + 1) / shards.length);
     }
     return signal?.aborted ? 'cancelled' : 'completed';
   }

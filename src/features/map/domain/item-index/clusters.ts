@@ -32,7 +32,7 @@ interface ClusteredItems {
 }
 
 /**
- * Groups the items that match `filter` by cell. A cell too close to a fuller
+ * Groups the items that match `filter` by cell. A cell too close to a larger
  * one joins it without moving it, so no two results are closer than
  * {@link MIN_CLUSTER_SPACING_DP}, and none depends on the camera's position.
  */
@@ -109,7 +109,7 @@ function getCellKey({ x, y }: Point, { columnCount }: ClusterGrid): number {
   return row * columnCount + Math.min(lastIndex, Math.floor(x));
 }
 
-/** Follows the fullest close neighbour until no fuller one is close. */
+/** Follows the close neighbour with the highest count until none has a higher one. */
 function findRootCell(
   cell: Cell,
   cells: ReadonlyMap<number, Cell>,
@@ -117,23 +117,23 @@ function findRootCell(
 ): Cell {
   const { columnCount, cellSizeDp } = grid;
   const column = cell.key % columnCount;
-  let fullest = cell;
+  let largestCell = cell;
   for (let rowOffset = -1; rowOffset <= 1; rowOffset += 1) {
     const rowKey = cell.key - column + rowOffset * columnCount;
     for (let offset = -1; offset <= 1; offset += 1) {
       const wrappedColumn = (column + offset + columnCount) % columnCount;
       const neighbor = cells.get(rowKey + wrappedColumn);
-      if (!neighbor || !isFuller(neighbor, fullest)) continue;
+      if (!neighbor || !hasHigherCount(neighbor, largestCell)) continue;
       const gapX = Math.abs(neighbor.point.x - cell.point.x);
       const gapY = neighbor.point.y - cell.point.y;
       const gap = Math.hypot(Math.min(gapX, columnCount - gapX), gapY);
-      if (gap * cellSizeDp < MIN_CLUSTER_SPACING_DP) fullest = neighbor;
+      if (gap * cellSizeDp < MIN_CLUSTER_SPACING_DP) largestCell = neighbor;
     }
   }
-  return fullest === cell ? cell : findRootCell(fullest, cells, grid);
+  return largestCell === cell ? cell : findRootCell(largestCell, cells, grid);
 }
 
-function isFuller(first: Cell, second: Cell): boolean {
+function hasHigherCount(first: Cell, second: Cell): boolean {
   const difference = first.summary.count - second.summary.count;
   return difference === 0 ? first.key < second.key : difference > 0;
 }

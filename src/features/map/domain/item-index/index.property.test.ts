@@ -1,7 +1,7 @@
 import {
   buildIndex,
-  type ItemCloud,
-  itemCloudArbitrary,
+  type ItemDataset,
+  itemDatasetArbitrary,
 } from '@test/support/item-arbitraries';
 import {
   getRadiusMeters,
@@ -18,20 +18,24 @@ import type { ItemQueries } from '../item-queries';
 import { moveItem } from '../models/item-factory';
 import { getItemPosition, type MapItem } from '../models/map-item';
 
-type Check = (queries: ItemQueries, cloud: ItemCloud, position: LatLng) => void;
+type Check = (
+  queries: ItemQueries,
+  dataset: ItemDataset,
+  position: LatLng
+) => void;
 
 /** Runs `check` on a new index, and again after deletions and moves. */
 function assertProperty(check: Check): void {
   fc.assert(
-    fc.property(itemCloudArbitrary, (cloud) => {
-      const index = buildIndex(cloud.items);
+    fc.property(itemDatasetArbitrary, (dataset) => {
+      const index = buildIndex(dataset.items);
       const checkItems = (items: MapItem[]) =>
-        [cloud.center, ...cloud.positions].forEach((position) =>
-          check(index.queries, { ...cloud, items }, position)
+        [dataset.center, ...dataset.positions].forEach((position) =>
+          check(index.queries, { ...dataset, items }, position)
         );
-      checkItems(cloud.items);
+      checkItems(dataset.items);
 
-      const editedItems = cloud.items.flatMap((item, itemIndex) => {
+      const editedItems = dataset.items.flatMap((item, itemIndex) => {
         if (itemIndex % 3 === 0) return [item];
         if (itemIndex % 3 === 1) {
           index.deleteItem(item.id);
@@ -39,7 +43,7 @@ function assertProperty(check: Check): void {
         }
         const movedItem = moveItem(
           item,
-          getItemPosition(cloud.items[itemIndex >> 1]!)
+          getItemPosition(dataset.items[itemIndex >> 1]!)
         );
         index.setItem(movedItem);
         return [movedItem];

@@ -1,3 +1,5 @@
+import { getPointBounds } from '@/core/geo/bounds';
+
 import type { ItemQueries } from '../item-queries';
 import type { Circle, MapItem, Marker } from '../models/map-item';
 import { CircleTrees } from './circle-trees';
@@ -79,10 +81,8 @@ export function createItemIndex(): ItemIndex {
     findSmallestCircleAt: (position) => circleTrees.findSmallestAt(position),
     findCirclesAt: (position) =>
       circleTrees.findCirclesBySize(createDistanceFilter(position, 0)),
-    findConcentricCircles: ({ lat, lng }) =>
-      circleTrees.findCirclesBySize(
-        createBoundsFilter({ south: lat, west: lng, north: lat, east: lng })
-      ),
+    findConcentricCircles: (center) =>
+      circleTrees.findCirclesBySize(createBoundsFilter(getPointBounds(center))),
     findNearestCircle: (position) => circleTrees.findNearestTo(position),
     findMarkersWithin: (center, radiusMeters) =>
       findMarkers(createDistanceFilter(center, radiusMeters)),

@@ -1,4 +1,7 @@
-import { buildIndex, itemCloudArbitrary } from '@test/support/item-arbitraries';
+import {
+  buildIndex,
+  itemDatasetArbitrary,
+} from '@test/support/item-arbitraries';
 import {
   assertNoItemIsMissing,
   countAccountedItems,
@@ -24,10 +27,10 @@ const sizeArbitrary = fc.constantFrom(
   { width: 1366, height: 1024 }
 );
 
-/** A viewport near the cloud, at a zoom where it is 30 to 4,000 dp across. */
+/** A viewport near the dataset, at a zoom where it is 30 to 4,000 dp across. */
 const sceneArbitrary = fc
   .tuple(
-    itemCloudArbitrary,
+    itemDatasetArbitrary,
     sizeArbitrary,
     fc.integer({ min: 40, max: 110 }),
     fc.nat()

@@ -21,7 +21,7 @@ const MARKER_MARGINS_DP = [VIEWPORT_MARGIN_DP, 48, 0];
 /** Knuth's multiplicative hash: distinct inputs give distinct outputs. */
 const HASH_MULTIPLIER = 0x9e3779b1;
 
-interface Scene {
+interface VisibilityQuery {
   readonly table: ItemTable;
   readonly markerTree: Quadtree;
   readonly circleTrees: CircleTrees;
@@ -29,22 +29,22 @@ interface Scene {
   readonly selectedRow?: number;
 }
 
-export function selectVisibleItems(scene: Scene): VisibleItems {
-  const { table, markerTree, circleTrees, viewport, selectedRow } = scene;
+export function selectVisibleItems(query: VisibilityQuery): VisibleItems {
+  const { table, markerTree, circleTrees, viewport, selectedRow } = query;
   const { small, large } = circleTrees.partitionTrees(viewport.camera.zoom);
   const pointTrees = [markerTree, ...small];
-  const screenFilter = createBoundsFilter(getBounds(scene, 0));
-  const isCrowded =
+  const screenFilter = createBoundsFilter(getBounds(query, 0));
+  const exceedsMarkerLimit =
     searchTrees(pointTrees, screenFilter, MAX_VISIBLE_MARKER_COUNT).count >=
     MAX_VISIBLE_MARKER_COUNT;
 
-  const { clusters, singleRows } = isCrowded
-    ? clusterPoints(scene, pointTrees)
-    : { clusters: [], singleRows: findMarkers(scene) };
+  const { clusters, singleRows } = exceedsMarkerLimit
+    ? clusterPoints(query, pointTrees)
+    : { clusters: [], singleRows: findMarkers(query) };
   if (selectedRow !== undefined) singleRows.push(selectedRow);
   const { drawnRows, omittedCount } = findCircles(
-    scene,
-    isCrowded ? large : [...small, ...large],
+    query,
+    exceedsMarkerLimit ? large : [...small, ...large],
     MAX_VISIBLE_CIRCLE_COUNT - table.getItems(singleRows, isCircle).length
   );
   const sortRows = (rows: number[]) => new Int32Array(rows).sort();
@@ -56,35 +56,35 @@ export function selectVisibleItems(scene: Scene): VisibleItems {
   };
 }
 
-function getBounds({ viewport }: Scene, marginDp: number): Bounds {
+function getBounds({ viewport }: VisibilityQuery, marginDp: number): Bounds {
   return extendToPoles(getViewportBounds(viewport, marginDp));
 }
 
 function excludeSelected(
-  { table, selectedRow }: Scene,
+  { table, selectedRow }: VisibilityQuery,
   filter: Filter
 ): Filter {
   return excludeRow(filter, table, selectedRow);
 }
 
 function clusterPoints(
-  scene: Scene,
+  query: VisibilityQuery,
   trees: readonly Quadtree[]
 ): ReturnType<typeof clusterItems> {
   const maxCellCount = MAX_VISIBLE_MARKER_COUNT - 1;
-  const grid = getClusterGrid(scene.viewport, VIEWPORT_MARGIN_DP, maxCellCount);
-  const bounds = snapBounds(getBounds(scene, VIEWPORT_MARGIN_DP), grid);
-  const filter = excludeSelected(scene, createBoundsFilter(bounds));
-  return clusterItems(scene.table, trees, filter, grid);
+  const grid = getClusterGrid(query.viewport, VIEWPORT_MARGIN_DP, maxCellCount);
+  const bounds = snapBounds(getBounds(query, VIEWPORT_MARGIN_DP), grid);
+  const filter = excludeSelected(query, createBoundsFilter(bounds));
+  return clusterItems(query.table, trees, filter, grid);
 }
 
 /** Fewer than the limit are on screen, so the last margin always fits. */
-function findMarkers(scene: Scene): number[] {
+function findMarkers(query: VisibilityQuery): number[] {
   for (const marginDp of MARKER_MARGINS_DP) {
-    const filter = createBoundsFilter(getBounds(scene, marginDp));
+    const filter = createBoundsFilter(getBounds(query, marginDp));
     const matches = searchTrees(
-      [scene.markerTree],
-      excludeSelected(scene, filter)
+      [query.markerTree],
+      excludeSelected(query, filter)
     );
     if (matches.count < MAX_VISIBLE_MARKER_COUNT) return listRows(matches);
   }
@@ -93,16 +93,16 @@ function findMarkers(scene: Scene): number[] {
 
 /** Keeps the largest circles when more than `maxCount` are on screen. */
 function findCircles(
-  scene: Scene,
+  query: VisibilityQuery,
   trees: readonly Quadtree[],
   maxCount: number
 ): { drawnRows: number[]; omittedCount: number } {
   function searchBySize(marginDp: number): Matches[] {
-    const bounds = getBounds(scene, marginDp);
+    const bounds = getBounds(query, marginDp);
     return trees.map((tree) => {
       const { maxRadiusMeters } = tree.getSummary();
       const filter = createOverlapFilter(bounds, maxRadiusMeters);
-      return searchTrees([tree], excludeSelected(scene, filter));
+      return searchTrees([tree], excludeSelected(query, filter));
     });
   }
 

@@ -3,7 +3,7 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import type { ReactNode } from 'react';
 
 import { IconBadge } from '@/core/components/icon-badge';
-import { useTheme } from '@/core/theme/theme';
+import { useAppTheme } from '@/core/theme/theme';
 
 import type { MapItem } from '../../domain/models/map-item';
 import { getDisplayColor } from '../get-display-color';
@@ -12,7 +12,7 @@ export function ItemBadge({ item }: { readonly item: MapItem }): ReactNode {
   return (
     <IconBadge
       icon={item.kind === 'circle' ? CircleDot : MapPin}
-      tint={getDisplayColor(item.color, useTheme().isDark)}
+      tint={getDisplayColor(item.color, useAppTheme().isDark)}
     />
   );
 }

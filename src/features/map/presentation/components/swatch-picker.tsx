@@ -2,12 +2,12 @@ import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Icon } from '@/core/components/icon';
+import { ThemedIcon } from '@/core/components/themed-icon';
 import { Touchable } from '@/core/components/touchable';
 import { playHaptic } from '@/core/haptics/play-haptic';
 import { useTranslate } from '@/core/i18n/use-translate';
 import { createStyles } from '@/core/theme/create-styles';
-import { useTheme } from '@/core/theme/theme';
+import { useAppTheme } from '@/core/theme/theme';
 
 import {
   SWATCH_COLORS,
@@ -30,7 +30,7 @@ export function SwatchPicker({
 }: SwatchPickerProps): ReactNode {
   const t = useTranslate();
   const styles = useStyles();
-  const { isDark } = useTheme();
+  const { isDark } = useAppTheme();
 
   return (
     <View
@@ -59,7 +59,7 @@ export function SwatchPicker({
                 style={[styles.swatch, { backgroundColor: color, borderColor }]}
               >
                 {isSelected && (
-                  <Icon icon={Check} color="onSwatch" size="iconSmall" />
+                  <ThemedIcon icon={Check} color="onSwatch" size="iconSmall" />
                 )}
               </View>
             </View>

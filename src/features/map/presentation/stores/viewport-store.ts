@@ -1,12 +1,11 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { type Bounds, mergeBounds } from '@/core/geo/bounds';
+import type { Bounds } from '@/core/geo/bounds';
 
 import {
   type CameraTarget,
   createBoundsTarget,
 } from '../../domain/camera-targets';
-import { getItemBounds, type MapItem } from '../../domain/models/map-item';
 import type { Camera, Viewport } from '../../domain/models/viewport';
 
 export interface ViewportState {
@@ -23,7 +22,6 @@ export interface ViewportState {
   /** These may be called while another screen covers the map. */
   requestCamera(target: CameraTarget): void;
   fitBounds(bounds: Bounds): void;
-  fitItems(items: readonly MapItem[]): void;
 }
 
 export type ViewportStore = StoreApi<ViewportState>;
@@ -38,11 +36,6 @@ export function createViewportStore(): ViewportStore {
 
     fitBounds(bounds) {
       get().requestCamera(createBoundsTarget(bounds));
-    },
-
-    fitItems(items) {
-      const bounds = mergeBounds(items.map(getItemBounds));
-      if (bounds) get().fitBounds(bounds);
     },
   }));
 }

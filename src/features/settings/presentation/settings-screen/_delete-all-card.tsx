@@ -7,7 +7,7 @@ import { ListRow } from '@/core/components/list-row';
 import { useTranslate } from '@/core/i18n/use-translate';
 import { SNACKBAR_TIMEOUT_MS } from '@/core/notifications/notification-store';
 import { useNotifications } from '@/core/notifications/use-notifications';
-import { useTheme } from '@/core/theme/theme';
+import { useAppTheme } from '@/core/theme/theme';
 import { formatItemCounts } from '@/features/map/presentation/item-text';
 import {
   useItemState,
@@ -19,7 +19,7 @@ const UNDO_SECONDS = SNACKBAR_TIMEOUT_MS / 1000;
 
 export function DeleteAllCard(): ReactNode {
   const t = useTranslate();
-  const { colors, spacing } = useTheme();
+  const { colors, spacing } = useAppTheme();
   const { itemStore } = useMapServices();
   const { requestConfirmation } = useNotifications();
   const applyUndoableChange = useUndoableChange();

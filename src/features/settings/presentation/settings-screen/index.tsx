@@ -1,4 +1,3 @@
-import Constants from 'expo-constants';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
@@ -7,14 +6,14 @@ import { Card, Separator } from '@/core/components/card';
 import { ListRow } from '@/core/components/list-row';
 import { Page } from '@/core/components/page';
 import { SectionTitle } from '@/core/components/section-title';
-import { useTranslate } from '@/core/i18n/use-translate';
+import { useCoreServices } from '@/core/context/core-context';
 import { SubscriptionCard } from '@/features/subscription/presentation/components/subscription-card';
 
 import { DeleteAllCard } from './_delete-all-card';
 import { DrawingCard } from './_drawing-card';
 
 export function SettingsScreen(): ReactNode {
-  const t = useTranslate();
+  const { translate: t, appVersion } = useCoreServices();
   return (
     <Page title={t('settings.title')}>
       <SubscriptionCard />
@@ -34,11 +33,7 @@ export function SettingsScreen(): ReactNode {
       <Card>
         <ListRow
           title={t('settings.version')}
-          trailing={
-            <AppText color="textSecondary">
-              {Constants.expoConfig?.version}
-            </AppText>
-          }
+          trailing={<AppText color="textSecondary">{appVersion}</AppText>}
         />
         <Separator />
         <ListRow

@@ -6,7 +6,7 @@ import { BrandMark } from '@/core/components/brand-mark';
 import { Card, Separator } from '@/core/components/card';
 import { ListRow } from '@/core/components/list-row';
 import { useCoreServices } from '@/core/context/core-context';
-import { useTheme } from '@/core/theme/theme';
+import { useAppTheme } from '@/core/theme/theme';
 
 import { describeEntitlement } from '../describe-entitlement';
 import { openPaywall } from '../open-paywall';
@@ -15,7 +15,7 @@ import { useOpenManagementPage } from '../use-open-management-page';
 
 export function SubscriptionCard(): ReactNode {
   const { translate: t, locale } = useCoreServices();
-  const { sizes } = useTheme();
+  const { sizes } = useAppTheme();
   const { entitlementStore } = useSubscription();
   const resolved = useStore(entitlementStore, (state) => state.resolved);
   const openManagement = useOpenManagementPage();

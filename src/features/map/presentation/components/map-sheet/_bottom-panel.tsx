@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useAppSize } from '@/core/theme/app-size';
-import { useTheme } from '@/core/theme/theme';
+import { useAppTheme } from '@/core/theme/theme';
 
 import { SheetHandle } from './_sheet-handle';
 import { SheetList } from './_sheet-list';
@@ -20,7 +20,7 @@ const MAX_COLLAPSED_FRACTION = 0.68;
 export function BottomPanel<Row>(props: PanelProps<Row>): ReactNode {
   const { label, header, details, onClose } = props;
   const sheetStyles = useSheetStyles();
-  const { spacing } = useTheme();
+  const { spacing } = useAppTheme();
   const insets = useSafeAreaInsets();
   const sheetRef = useRef<BottomSheet>(null);
   const appHeight = useAppSize().height;

@@ -9,7 +9,7 @@ import Animated, {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useAppSize } from '@/core/theme/app-size';
-import { useTheme } from '@/core/theme/theme';
+import { useAppTheme } from '@/core/theme/theme';
 
 import { SheetHandle } from './_sheet-handle';
 import { SheetList } from './_sheet-list';
@@ -28,7 +28,7 @@ const SWIPE_CLOSE_DISTANCE = 100;
  */
 export function FormPanel<Row>(props: PanelProps<Row>): ReactNode {
   const sheetStyles = useSheetStyles();
-  const { spacing, springs } = useTheme();
+  const { spacing, springs } = useAppTheme();
   const insets = useSafeAreaInsets();
   const appHeight = useAppSize().height;
   const [parentHeight, setParentHeight] = useState(appHeight);

@@ -6,7 +6,7 @@ import { AppText } from '@/core/components/app-text';
 import { IconButton } from '@/core/components/icon-button';
 import { useTranslate } from '@/core/i18n/use-translate';
 import { createStyles } from '@/core/theme/create-styles';
-import { useTheme } from '@/core/theme/theme';
+import { useAppTheme } from '@/core/theme/theme';
 
 import { returnToMap } from '../../map-navigation';
 
@@ -23,7 +23,7 @@ export function SheetHeader({
 }: SheetHeaderProps): ReactNode {
   const t = useTranslate();
   const styles = useStyles();
-  const { maxChromeFontScale } = useTheme();
+  const { maxChromeFontScale } = useAppTheme();
 
   return (
     <View style={styles.row}>

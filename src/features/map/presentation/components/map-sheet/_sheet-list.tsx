@@ -12,6 +12,9 @@ interface SheetListProps<Row> extends MapSheetProps<Row> {
   readonly onSummaryLayout?: (height: number) => void;
 }
 
+/** The default of 21 would render hundreds of rows below a collapsed sheet. */
+const RENDERED_SCREEN_COUNT = 3;
+
 type ScrollMethods = Pick<FlatList, 'scrollToOffset'>;
 
 export function SheetList<Row>({
@@ -47,6 +50,7 @@ export function SheetList<Row>({
       renderRow?.(item, index) ?? null,
     keyExtractor: (_row: Row, index: number) => String(index),
     onEndReached,
+    windowSize: RENDERED_SCREEN_COUNT,
     onLayout: (event: LayoutChangeEvent) => {
       heightsRef.current.frame = event.nativeEvent.layout.height;
       scrollToAnchor();

@@ -3,14 +3,14 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createStyles } from '@/core/theme/create-styles';
-import { useTheme } from '@/core/theme/theme';
+import { useAppTheme } from '@/core/theme/theme';
 
 import { SheetList } from './_sheet-list';
 import { type PanelProps, useSheetPresence } from './_use-sheet-presence';
 
 export function SidePanel<Row>(props: PanelProps<Row>): ReactNode {
   const styles = useStyles();
-  const { spacing } = useTheme();
+  const { spacing } = useAppTheme();
   const insets = useSafeAreaInsets();
   useSheetPresence(props, 0, true);
 

@@ -5,9 +5,10 @@ import { Button } from '@/core/components/button';
 import { FieldError } from '@/core/components/field-error';
 import { TextField } from '@/core/components/text-field';
 import { useCoreServices } from '@/core/context/core-context';
+import type { Axis } from '@/core/geo/coordinate-text';
 import { createStyles } from '@/core/theme/create-styles';
 
-import { type Axis, findTypedPair } from '../../../domain/circle-draft';
+import { findTypedPair } from '../../../domain/circle-draft';
 import {
   formatCoordinates,
   formatDegrees,

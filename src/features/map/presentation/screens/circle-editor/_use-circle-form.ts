@@ -1,13 +1,13 @@
 import { useMemo, useRef, useState } from 'react';
 
 import { useCoreServices } from '@/core/context/core-context';
+import type { Axis } from '@/core/geo/coordinate-text';
 import { type LatLng, roundPosition } from '@/core/geo/lat-lng';
 import { useLocationState } from '@/features/location/presentation/location-context';
 import { openPaywall } from '@/features/subscription/presentation/open-paywall';
 import { useIsPremium } from '@/features/subscription/presentation/subscription-context';
 
 import {
-  type Axis,
   type CenterMode,
   type CircleDraft,
   createDraft,

@@ -8,7 +8,7 @@ import { useCoreServices } from '@/core/context/core-context';
 import type { LatLng } from '@/core/geo/lat-lng';
 import { playHaptic } from '@/core/haptics/play-haptic';
 import { createStyles } from '@/core/theme/create-styles';
-import { useTheme } from '@/core/theme/theme';
+import { useAppTheme } from '@/core/theme/theme';
 
 import { findRelatedCircles } from '../../../domain/circle-contents';
 import { formatRadius } from '../../../domain/measurement-format';
@@ -29,7 +29,7 @@ export function CircleSwitcher({
 }: CircleSwitcherProps): ReactNode {
   const { translate: t, locale } = useCoreServices();
   const styles = useStyles();
-  const { isDark } = useTheme();
+  const { isDark } = useAppTheme();
   const items = useItemState((state) => state.items);
   const circles = findRelatedCircles(items, circle, tapPosition);
   if (circles.length < 2) return null;

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from '@/core/components/app-text';
-import { Icon } from '@/core/components/icon';
+import { ThemedIcon } from '@/core/components/themed-icon';
 import { useTranslate } from '@/core/i18n/use-translate';
 import { createStyles } from '@/core/theme/create-styles';
 
@@ -11,7 +11,7 @@ export function FollowBadge(): ReactNode {
   const t = useTranslate();
   return (
     <View style={useStyles().badge}>
-      <Icon icon={Navigation} color="primary" size="iconSmall" />
+      <ThemedIcon icon={Navigation} color="primary" size="iconSmall" />
       <AppText variant="captionStrong" color="primary">
         {t('sheet.following')}
       </AppText>

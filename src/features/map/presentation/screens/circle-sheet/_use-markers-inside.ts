@@ -1,4 +1,6 @@
-import { useEffect, useState } from 'react';
+import { useCallback } from 'react';
+
+import { useAsyncValue } from '@/core/hooks/use-async-value';
 
 import {
   findNearestMarkers,
@@ -8,38 +10,20 @@ import { type Circle, getItemPosition } from '../../../domain/models/map-item';
 import { convertRadiusToMeters } from '../../../domain/models/radius';
 import { useItemState } from '../../map-context';
 
-const FIRST_PAGE_ROW_COUNT = 100;
-
-interface MarkersInside {
-  readonly rows: readonly MarkerDistance[];
-  loadMoreRows(): void;
-}
-
-/** Lists the markers inside `circle`, nearest first, a page at a time. */
-export function useMarkersInside(circle: Circle | undefined): MarkersInside {
+/** Lists the first `rowLimit` markers inside `circle`, nearest first. */
+export function useMarkersInside(
+  circle: Circle | undefined,
+  rowLimit: number
+): readonly MarkerDistance[] {
   const items = useItemState((state) => state.items);
-  const [limit, setLimit] = useState(FIRST_PAGE_ROW_COUNT);
-  const [rows, setRows] = useState<readonly MarkerDistance[]>([]);
-
-  useEffect(() => {
-    if (!circle) return;
-    let isCurrent = true;
+  const findRows = useCallback(async () => {
+    if (!circle) return [];
     const center = getItemPosition(circle);
     const markers = items.findMarkersWithin(
       center,
       convertRadiusToMeters(circle)
     );
-    void findNearestMarkers(markers, center, limit).then((nextRows) => {
-      if (isCurrent) setRows(nextRows);
-    });
-    return () => {
-      isCurrent = false;
-    };
-  }, [items, circle, limit]);
-
-  function loadMoreRows(): void {
-    if (rows.length === limit) setLimit(2 * limit);
-  }
-
-  return { rows, loadMoreRows };
+    return findNearestMarkers(markers, center, rowLimit);
+  }, [items, circle, rowLimit]);
+  return useAsyncValue(findRows) ?? [];
 }

@@ -2,6 +2,7 @@ import { Redirect } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { CardSegment } from '@/core/components/card';
+import { useRowLimit } from '@/core/hooks/use-row-limit';
 import { useTranslate } from '@/core/i18n/use-translate';
 
 import { countMarkersInside } from '../../../domain/circle-contents';
@@ -26,11 +27,13 @@ export function CircleSheet(): ReactNode {
   const items = useItemState((state) => state.items);
   const { item, tapPosition, cameraTarget } = useSheetItem();
   const circle = item?.kind === 'circle' ? item : undefined;
-  const { rows, loadMoreRows } = useMarkersInside(circle);
+  const insideCount = circle ? countMarkersInside(items, circle) : 0;
+  const { rowLimit, raiseRowLimit } = useRowLimit(insideCount, circle?.id);
+  const rows = useMarkersInside(circle, rowLimit);
   if (!circle) return <Redirect href="/" />;
 
   const title = getItemTitle(circle, t);
-  const insideCount = countMarkersInside(items, circle);
+
   return (
     <MapSheet
       label={title}
@@ -49,7 +52,7 @@ export function CircleSheet(): ReactNode {
           <InsideRow circle={circle} {...row} />
         </CardSegment>
       )}
-      onEndReached={loadMoreRows}
+      onEndReached={raiseRowLimit}
     >
       {circle.followsLocation && <FollowBadge />}
       <CircleSwitcher circle={circle} tapPosition={tapPosition} />

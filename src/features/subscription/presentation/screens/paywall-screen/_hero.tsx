@@ -10,7 +10,7 @@ import Svg, {
   Stop,
 } from 'react-native-svg';
 
-import { useTheme } from '@/core/theme/theme';
+import { useAppTheme } from '@/core/theme/theme';
 
 // Wider than any screen, so that only the sides are ever cropped.
 const FRAME = { x: -1100, width: 3000, height: 260 };
@@ -35,7 +35,7 @@ const ROADS_PATH =
   'M432 0l-8 46 12 52 22 48 38 44 30 70M1900 90l-640-50-250 44-210-26-120 14-96-12-78 30-62 26-70 22-30 40 6 82M584 60l18 70-24 58 20 72M602 130l96 22 102-10 170 46 90 72M1010 84l-24-84';
 
 export function Hero({ height }: { readonly height: number }): ReactNode {
-  const { colors, opacities, sizes } = useTheme();
+  const { colors, opacities, sizes } = useAppTheme();
   const fadeId = useId();
 
   return (

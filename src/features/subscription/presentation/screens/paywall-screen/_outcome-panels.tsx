@@ -9,14 +9,14 @@ import { StatusPanel } from '@/core/components/status-panel';
 import { useTranslate } from '@/core/i18n/use-translate';
 import { goBack } from '@/core/navigation/go-back';
 import { useNotifications } from '@/core/notifications/use-notifications';
-import { useTheme } from '@/core/theme/theme';
+import { useAppTheme } from '@/core/theme/theme';
 
 import { useSubscription } from '../../subscription-context';
 import { RestoreEmail } from './_restore-email';
 
 export function SuccessPanel(): ReactNode {
   const t = useTranslate();
-  const { colors } = useTheme();
+  const { colors } = useAppTheme();
   const { purchaseStore } = useSubscription();
   const purchase = useStore(purchaseStore, (state) => state.purchase);
   const [isEditingEmail, setIsEditingEmail] = useState(false);

@@ -6,7 +6,7 @@ import { Touchable } from '@/core/components/touchable';
 import { playHaptic } from '@/core/haptics/play-haptic';
 import { useTranslate } from '@/core/i18n/use-translate';
 import { createStyles } from '@/core/theme/create-styles';
-import { useTheme } from '@/core/theme/theme';
+import { useAppTheme } from '@/core/theme/theme';
 
 import {
   computeAnnualSaving,
@@ -31,7 +31,7 @@ export function PlanPicker({
 }: PlanPickerProps): ReactNode {
   const t = useTranslate();
   const styles = useStyles();
-  const { maxChromeFontScale } = useTheme();
+  const { maxChromeFontScale } = useAppTheme();
   const { fontScale } = useWindowDimensions();
   const percentage = computeAnnualSaving(offers);
 

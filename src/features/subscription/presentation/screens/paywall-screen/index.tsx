@@ -20,7 +20,7 @@ import { goBack } from '@/core/navigation/go-back';
 import { NotificationHost } from '@/core/notifications/notification-host';
 import { useAppSize } from '@/core/theme/app-size';
 import { createStyles } from '@/core/theme/create-styles';
-import { useTheme } from '@/core/theme/theme';
+import { useAppTheme } from '@/core/theme/theme';
 
 import { isPending } from '../../stores/purchase-store';
 import { useIsPremium, useSubscription } from '../../subscription-context';
@@ -48,7 +48,7 @@ export function PaywallScreen(): ReactNode {
 function Paywall(): ReactNode {
   const t = useTranslate();
   const styles = useStyles();
-  const { spacing, maxChromeFontScale } = useTheme();
+  const { spacing, maxChromeFontScale } = useAppTheme();
   const insets = useSafeAreaInsets();
   const frameHeight = useSafeAreaFrame().height;
   const appHeight = useAppSize().height;

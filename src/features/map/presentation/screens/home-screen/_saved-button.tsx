@@ -4,20 +4,20 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from '@/core/components/app-text';
-import { Icon } from '@/core/components/icon';
 import { OverlaySurface } from '@/core/components/overlay-surface';
+import { ThemedIcon } from '@/core/components/themed-icon';
 import { Touchable } from '@/core/components/touchable';
 import { useCoreServices } from '@/core/context/core-context';
 import { formatDecimalText } from '@/core/i18n/decimal-text';
 import { createStyles } from '@/core/theme/create-styles';
-import { useTheme } from '@/core/theme/theme';
+import { useAppTheme } from '@/core/theme/theme';
 
 import { useItemState } from '../../map-context';
 
 export function SavedButton(): ReactNode {
   const { translate: t, locale } = useCoreServices();
   const styles = useStyles();
-  const { radii, maxChromeFontScale } = useTheme();
+  const { radii, maxChromeFontScale } = useAppTheme();
   const itemCount = useItemState(
     (state) => state.circleCount + state.markerCount
   );
@@ -29,7 +29,7 @@ export function SavedButton(): ReactNode {
         onPress={() => router.push('/saved')}
         style={styles.button}
       >
-        <Icon icon={List} />
+        <ThemedIcon icon={List} />
         <AppText variant="button" maxFontSizeMultiplier={maxChromeFontScale}>
           {t('map.saved')}
         </AppText>

@@ -6,7 +6,7 @@ import Animated, {
 } from 'react-native-reanimated';
 
 import { createStyles } from '@/core/theme/create-styles';
-import { useTheme } from '@/core/theme/theme';
+import { useAppTheme } from '@/core/theme/theme';
 
 import { getItemPosition } from '../../../domain/models/map-item';
 import { getScreenPoint } from '../../../domain/models/viewport';
@@ -15,7 +15,7 @@ import { useOverlayState, useViewportState } from '../../map-context';
 /** A ring that spreads and fades where an item was dropped or moved to. */
 export function PlacementPulse(): ReactNode {
   const styles = useStyles();
-  const { durations, sizes } = useTheme();
+  const { durations, sizes } = useAppTheme();
   const item = useOverlayState((state) => state.placedItem);
   const viewport = useViewportState((state) => state.viewport);
   const progress = useSharedValue(1);

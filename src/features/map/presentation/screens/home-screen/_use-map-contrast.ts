@@ -1,5 +1,5 @@
 import { darkPalette, lightPalette } from '@/core/theme/palette';
-import { useTheme } from '@/core/theme/theme';
+import { useAppTheme } from '@/core/theme/theme';
 import { useSettings } from '@/features/settings/presentation/settings-context';
 
 interface MapContrast {
@@ -12,7 +12,7 @@ interface MapContrast {
 /** Satellite imagery is dark whatever the colour scheme. */
 export function useMapContrast(): MapContrast {
   const mapStyle = useSettings((settings) => settings.mapStyle);
-  const isMapDark = useTheme().isDark || mapStyle === 'satellite';
+  const isMapDark = useAppTheme().isDark || mapStyle === 'satellite';
   const { text, surface } = isMapDark ? darkPalette : lightPalette;
   return { isMapDark, foregroundColor: text, outlineColor: surface };
 }

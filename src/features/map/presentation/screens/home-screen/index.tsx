@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { NotificationHost } from '@/core/notifications/notification-host';
 import { useAppSize } from '@/core/theme/app-size';
 import { createStyles } from '@/core/theme/create-styles';
-import { useTheme } from '@/core/theme/theme';
+import { useAppTheme } from '@/core/theme/theme';
 import { useIsTablet } from '@/core/theme/use-is-tablet';
 
 import { useViewportState } from '../../map-context';
@@ -19,13 +19,13 @@ import { PlacementPulse } from './_placement-pulse';
 import { TopControls } from './_top-controls';
 
 /** The map and its controls. `children` is the open sheet, if any. */
-export function MapScreen({
+export function HomeScreen({
   children,
 }: {
   readonly children: ReactNode;
 }): ReactNode {
   const styles = useStyles();
-  const { sizes } = useTheme();
+  const { sizes } = useAppTheme();
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
   const isTablet = useIsTablet();

@@ -4,7 +4,7 @@ import { isPointBounds } from '@/core/geo/bounds';
 import { playHaptic } from '@/core/haptics/play-haptic';
 
 import { createBoundsTarget } from '../../../domain/camera-targets';
-import type { MapViewProps } from '../../../domain/map-view';
+import type { MapAdapterProps } from '../../../domain/map-view';
 import { getItemBounds } from '../../../domain/models/map-item';
 import { clampZoom, MAX_ZOOM } from '../../../domain/models/viewport';
 import { useMapServices } from '../../map-context';
@@ -16,7 +16,7 @@ import {
 import { useItemActions } from '../../use-item-actions';
 
 type MapEvents = Pick<
-  MapViewProps,
+  MapAdapterProps,
   | 'onPress'
   | 'onLongPress'
   | 'onMarkerPress'

@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 
 import { applyOpacity } from '@/core/theme/apply-opacity';
-import { type Theme, useTheme } from '@/core/theme/theme';
+import { type Theme, useAppTheme } from '@/core/theme/theme';
 import { useSettings } from '@/features/settings/presentation/settings-context';
 
 import type { CircleOverlay } from '../../../domain/map-view';
@@ -53,7 +53,7 @@ function createOverlayCache(
 export function useCircleOverlays(
   circles: readonly Circle[]
 ): readonly CircleOverlay[] {
-  const theme = useTheme();
+  const theme = useAppTheme();
   const { isMapDark } = useMapContrast();
   const isFillEnabled = useSettings((settings) => settings.fillEnabled);
   const selectedId = useOverlayState((state) => state.selectedId);

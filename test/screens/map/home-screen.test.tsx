@@ -1,6 +1,10 @@
 import { buildCircle, buildMarker, LONDON } from '@test/support/item-builders';
 import { renderApp } from '@test/support/render-app';
-import { advanceTime, press, runAction } from '@test/support/user-actions';
+import {
+  advanceTime,
+  pressButton,
+  runAction,
+} from '@test/support/user-actions';
 import { fireEvent, screen } from 'expo-router/testing-library';
 
 import { SWATCH_COLORS } from '@/features/map/domain/models/swatch';
@@ -13,7 +17,7 @@ test.each([
 ])('%s moves to zoom %d', async (name, expectedZoom) => {
   const { map } = await renderApp();
 
-  await press(name);
+  await pressButton(name);
 
   expect(map.cameraMoves.at(-1)?.zoom).toBe(expectedZoom);
 });
@@ -78,7 +82,7 @@ test('Undo puts a dragged marker back', async () => {
   const app = await renderApp({ items: [marker] });
   await runAction(() => app.map.props.onMarkerDragEnd(marker.id, PARIS));
 
-  await press('Undo');
+  await pressButton('Undo');
 
   expect(await app.readItems()).toEqual([marker]);
 });
@@ -97,7 +101,7 @@ test('ignores the drag of a marker that is being deleted', async () => {
   const marker = buildMarker();
   const app = await renderApp({ items: [marker] });
   await app.tapMarker();
-  await press('Delete');
+  await pressButton('Delete');
 
   expect(app.map.props.onMarkerDragEnd(marker.id, PARIS)).toBe(false);
   expect(await app.readItems()).toEqual([marker]);
@@ -133,7 +137,7 @@ test('"Try again" opens the items after a failed read', async () => {
   });
 
   app.storage.shouldFailRead = () => false;
-  await press('Try again');
+  await pressButton('Try again');
 
   expect(app.map.props.markers).toEqual([marker]);
 });

@@ -4,11 +4,11 @@ import Animated, { FadeIn } from 'react-native-reanimated';
 
 import { useAnnouncement } from '@/core/accessibility/use-announcement';
 import { AppText } from '@/core/components/app-text';
-import { Icon } from '@/core/components/icon';
 import { OverlaySurface } from '@/core/components/overlay-surface';
+import { ThemedIcon } from '@/core/components/themed-icon';
 import { createStyles } from '@/core/theme/create-styles';
 import type { ColorName } from '@/core/theme/palette';
-import { useTheme } from '@/core/theme/theme';
+import { useAppTheme } from '@/core/theme/theme';
 
 interface NoticeProps {
   readonly text: string;
@@ -19,7 +19,7 @@ interface NoticeProps {
 /** A line of text that floats above the map and lets touches through. */
 export function Notice({ text, icon, iconColor }: NoticeProps): ReactNode {
   const styles = useStyles();
-  const { radii, durations, maxChromeFontScale } = useTheme();
+  const { radii, durations, maxChromeFontScale } = useAppTheme();
   useAnnouncement(text);
 
   return (
@@ -28,7 +28,7 @@ export function Notice({ text, icon, iconColor }: NoticeProps): ReactNode {
       style={styles.frame}
     >
       <OverlaySurface cornerRadius={radii.control} style={styles.surface}>
-        {icon && <Icon icon={icon} color={iconColor} size="iconSmall" />}
+        {icon && <ThemedIcon icon={icon} color={iconColor} size="iconSmall" />}
         <AppText
           variant="notice"
           maxFontSizeMultiplier={maxChromeFontScale}

@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createStyles } from '@/core/theme/create-styles';
 import { AdSlot } from '@/features/ads/presentation/ad-slot';
-import { useIsPremium } from '@/features/subscription/presentation/subscription-context';
+import { useShowsAds } from '@/features/subscription/presentation/subscription-context';
 
 interface AdBarProps {
   readonly left: number;
@@ -15,7 +15,7 @@ interface AdBarProps {
 export function AdBar({ left, isCovered }: AdBarProps): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  if (useIsPremium()) return null;
+  if (!useShowsAds()) return null;
 
   return (
     <View

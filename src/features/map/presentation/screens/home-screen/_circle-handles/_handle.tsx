@@ -5,7 +5,7 @@ import Animated, { ZoomIn } from 'react-native-reanimated';
 import type { Point } from '@/core/geo/mercator';
 import { playHaptic } from '@/core/haptics/play-haptic';
 import { createStyles } from '@/core/theme/create-styles';
-import { useTheme } from '@/core/theme/theme';
+import { useAppTheme } from '@/core/theme/theme';
 
 /** A touch that moves fewer dp than this is a tap, and changes nothing. */
 const DRAG_THRESHOLD = 4;
@@ -27,7 +27,7 @@ export function Handle({
   onDragEnd,
 }: HandleProps): ReactNode {
   const styles = useStyles();
-  const { sizes, durations } = useTheme();
+  const { sizes, durations } = useAppTheme();
   const dragRef = useRef({
     handleStart: point,
     touchStart: point,

@@ -5,15 +5,15 @@ import Satellite from 'lucide-react-native/icons/satellite';
 import type { ReactNode } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
 
-import { Icon } from '@/core/components/icon';
 import { IconBadge } from '@/core/components/icon-badge';
 import { ListRow } from '@/core/components/list-row';
 import { OverlaySurface } from '@/core/components/overlay-surface';
+import { ThemedIcon } from '@/core/components/themed-icon';
 import { playHaptic } from '@/core/haptics/play-haptic';
 import { useTranslate } from '@/core/i18n/use-translate';
 import { useBackButton } from '@/core/navigation/use-back-button';
 import { createStyles } from '@/core/theme/create-styles';
-import { useTheme } from '@/core/theme/theme';
+import { useAppTheme } from '@/core/theme/theme';
 import {
   useSettings,
   useSettingsStore,
@@ -34,7 +34,7 @@ export function StylePicker({
 }): ReactNode {
   const t = useTranslate();
   const styles = useStyles();
-  const { radii } = useTheme();
+  const { radii } = useAppTheme();
   const { updateSettings } = useSettingsStore().getState();
   const currentStyle = useSettings((settings) => settings.mapStyle);
   useBackButton(onClose);
@@ -65,7 +65,7 @@ export function StylePicker({
             }
             trailing={
               mapStyle === currentStyle ? (
-                <Icon icon={Check} color="primary" />
+                <ThemedIcon icon={Check} color="primary" />
               ) : null
             }
             onPress={() => {

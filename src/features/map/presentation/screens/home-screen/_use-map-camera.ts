@@ -8,10 +8,10 @@ import {
 } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 
-import { useTheme } from '@/core/theme/theme';
+import { useAppTheme } from '@/core/theme/theme';
 import { useSettingsStore } from '@/features/settings/presentation/settings-context';
 
-import type { MapViewHandle, MapViewProps } from '../../../domain/map-view';
+import type { MapAdapterProps, MapViewHandle } from '../../../domain/map-view';
 import {
   applyLayout,
   type Camera,
@@ -20,7 +20,7 @@ import {
 import { useMapServices, useViewportState } from '../../map-context';
 
 interface MapCamera extends Pick<
-  MapViewProps,
+  MapAdapterProps,
   'onCameraMoveStart' | 'onCameraIdle'
 > {
   readonly ref: RefObject<MapViewHandle | null>;
@@ -33,7 +33,7 @@ export function useMapCamera(
 ): MapCamera {
   const { viewportStore } = useMapServices();
   const settingsStore = useSettingsStore();
-  const { durations } = useTheme();
+  const { durations } = useAppTheme();
   const durationMs = useReducedMotion() ? 0 : durations.camera;
   const ref = useRef<MapViewHandle>(null);
   const pendingTarget = useViewportState((state) => state.pendingTarget);

@@ -10,7 +10,7 @@ import {
 } from '@/core/geo/sphere';
 import { playHaptic } from '@/core/haptics/play-haptic';
 import { createStyles } from '@/core/theme/create-styles';
-import { useTheme } from '@/core/theme/theme';
+import { useAppTheme } from '@/core/theme/theme';
 
 import { formatRadius } from '../../../../domain/measurement-format';
 import { moveCircle, updateItem } from '../../../../domain/models/item-factory';
@@ -52,7 +52,7 @@ export function HandleOverlay({
   const { separators } = useCoreServices().locale;
   const { itemStore, overlayStore } = useMapServices();
   const styles = useStyles();
-  const { sizes } = useTheme();
+  const { sizes } = useAppTheme();
   const { moveItemTo } = useItemActions();
   const applyUndoableChange = useUndoableChange();
   const color = getDisplayColor(circle.color, useMapContrast().isMapDark);

@@ -2,12 +2,12 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Icon } from '@/core/components/icon';
 import { OverlaySurface } from '@/core/components/overlay-surface';
 import { Spinner } from '@/core/components/spinner';
+import { ThemedIcon } from '@/core/components/themed-icon';
 import { Touchable } from '@/core/components/touchable';
 import { createStyles } from '@/core/theme/create-styles';
-import { useTheme } from '@/core/theme/theme';
+import { useAppTheme } from '@/core/theme/theme';
 
 interface MapControl {
   readonly icon: LucideIcon;
@@ -24,7 +24,7 @@ export function ControlGroup({
   readonly controls: readonly MapControl[];
 }): ReactNode {
   const styles = useStyles();
-  const { radii } = useTheme();
+  const { radii } = useAppTheme();
 
   return (
     <OverlaySurface cornerRadius={radii.control} style={styles.group}>
@@ -41,7 +41,7 @@ export function ControlGroup({
             {isBusy ? (
               <Spinner />
             ) : (
-              <Icon
+              <ThemedIcon
                 icon={icon}
                 size="iconLarge"
                 color={isActive ? 'primary' : 'text'}

@@ -8,7 +8,7 @@ import {
 
 import { useTranslate } from '@/core/i18n/use-translate';
 import { applyOpacity } from '@/core/theme/apply-opacity';
-import { useTheme } from '@/core/theme/theme';
+import { useAppTheme } from '@/core/theme/theme';
 import { useLocationState } from '@/features/location/presentation/location-context';
 import {
   useSettings,
@@ -43,7 +43,7 @@ export function MapLayer({
   readonly layout: MapLayout;
 }): ReactNode {
   const t = useTranslate();
-  const { colors, opacities } = useTheme();
+  const { colors, opacities } = useAppTheme();
   const { MapView, overlayStore } = useMapServices();
   const [initialCamera] = useState(
     useSettingsStore().getState().settings.lastCamera

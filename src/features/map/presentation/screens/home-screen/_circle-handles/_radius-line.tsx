@@ -5,7 +5,7 @@ import Svg, { Line } from 'react-native-svg';
 import { AppText } from '@/core/components/app-text';
 import type { Point } from '@/core/geo/mercator';
 import { createStyles } from '@/core/theme/create-styles';
-import { useTheme } from '@/core/theme/theme';
+import { useAppTheme } from '@/core/theme/theme';
 
 interface RadiusLineProps {
   readonly from: Point;
@@ -24,7 +24,7 @@ export function RadiusLine({
   label,
 }: RadiusLineProps): ReactNode {
   const styles = useStyles();
-  const { sizes } = useTheme();
+  const { sizes } = useAppTheme();
   const length = Math.hypot(to.x - from.x, to.y - from.y);
   const fraction = Math.min(0.5, MAX_LABEL_DISTANCE / length);
   const labelPosition = {

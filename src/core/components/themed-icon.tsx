@@ -2,20 +2,20 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 
 import type { ColorName } from '@/core/theme/palette';
-import { useTheme } from '@/core/theme/theme';
+import { useAppTheme } from '@/core/theme/theme';
 
-interface IconProps {
+interface ThemedIconProps {
   readonly icon: LucideIcon;
   readonly color?: ColorName;
   readonly size?: 'iconSmall' | 'icon' | 'iconLarge';
 }
 
 /** A decorative icon; the control around it carries the accessible name. */
-export function Icon({
+export function ThemedIcon({
   icon: Glyph,
   color = 'text',
   size = 'icon',
-}: IconProps): ReactNode {
-  const { colors, sizes } = useTheme();
+}: ThemedIconProps): ReactNode {
+  const { colors, sizes } = useAppTheme();
   return <Glyph color={colors[color]} size={sizes[size]} aria-hidden />;
 }
