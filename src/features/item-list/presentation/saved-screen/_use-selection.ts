@@ -14,7 +14,12 @@ import {
 
 type IdsByKind = Readonly<Record<ItemKind, ReadonlySet<string>>>;
 
-const NO_IDS: IdsByKind = { circle: new Set(), marker: new Set() };
+interface SelectedIds extends IdsByKind {
+  /** The sections that Select all covered, which saves testing each item. */
+  readonly coveredSections?: readonly ListSection[];
+}
+
+const NO_IDS: SelectedIds = { circle: new Set(), marker: new Set() };
 
 export interface Selection {
   /** Unset outside selection mode. A new search keeps the selection. */
@@ -36,10 +41,11 @@ export interface Selection {
 export function useSelection(sections: readonly ListSection[]): Selection {
   const { itemStore } = useMapServices();
   const { runWithProgress } = useNotifications();
-  const [activeIds, setIds] = useState<IdsByKind>();
+  const [activeIds, setIds] = useState<SelectedIds>();
   const ids = activeIds ?? NO_IDS;
   const hasAllMatches = useMemo(
     () =>
+      ids.coveredSections === sections ||
       sections.every(
         ({ kind, items }) =>
           ids[kind].size >= items.length &&
@@ -67,7 +73,7 @@ export function useSelection(sections: readonly ListSection[]): Selection {
     setIds((previousIds = NO_IDS) => {
       const kindIds = new Set(previousIds[kind]);
       if (!kindIds.delete(id)) kindIds.add(id);
-      return { ...previousIds, [kind]: kindIds };
+      return { ...previousIds, [kind]: kindIds, coveredSections: undefined };
     });
   }, []);
 
@@ -85,7 +91,10 @@ export function useSelection(sections: readonly ListSection[]): Selection {
         { onProgress }
       )
     );
-    setIds(nextIds);
+    setIds({
+      ...nextIds,
+      coveredSections: hasAllMatches ? undefined : sections,
+    });
   }
 
   return {

@@ -33,7 +33,7 @@ describe('KML', () => {
     ],
     [
       'a pin image',
-      '<Style id="a"><IconStyle><ThemedIcon><href>kml/blu-circle.png</href></Icon></IconStyle></Style>',
+      '<Style id="a"><IconStyle><Icon><href>kml/blu-circle.png</href></Icon></IconStyle></Style>',
     ],
   ])('takes the colour from %s', async (_description, style) => {
     const placemark = writePlacemark(`<styleUrl>#a</styleUrl>${POINT}`);
