@@ -54,7 +54,7 @@ export function defineScreenState(
   );
 }
 
-/** A browser ignores `maxFontSizeMultiplier`; only the banner's cap is applied. */
+/** A browser ignores `maxFontSizeMultiplier`; this caps the banner and snackbar. */
 function doubleTextSize(): void {
   const elements = [
     ...document.querySelectorAll<HTMLElement>(
@@ -66,7 +66,9 @@ function doubleTextSize(): void {
     return { element, fontSize, lineHeight };
   });
   for (const { element, fontSize, lineHeight } of sizes) {
-    const scale = element.closest('[aria-label="Advertisement"]') ? 1.4 : 2;
+    const scale = element.closest('[aria-label="Advertisement"], [aria-live]')
+      ? 1.4
+      : 2;
     element.style.fontSize = `${scale * parseFloat(fontSize)}px`;
     element.style.lineHeight = `${scale * parseFloat(lineHeight)}px`;
   }

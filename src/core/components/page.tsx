@@ -75,6 +75,8 @@ export function Page({
         <View style={styles.body}>
           {isScrollable ? (
             <ScrollView
+              // A keyboard must be able to scroll a page that holds only text.
+              tabIndex={0}
               keyboardShouldPersistTaps="handled"
               contentContainerStyle={[styles.content, bottomPadding]}
             >

@@ -4,6 +4,7 @@ import fc from 'fast-check';
 import { getCircleOutline } from '@/core/geo/circle-outline';
 
 import {
+  chainTargets,
   createBoundsTarget,
   createItemTarget,
   createRevealTarget,
@@ -81,6 +82,12 @@ test('does not zoom out for a tapped circle that is larger than the screen', () 
   expect(
     createRevealTarget(buildCircle({ radiusValue: '500' }), LONDON)(VIEWPORT)
   ).toBeUndefined();
+});
+
+test('a chained target starts from the camera of the first', () => {
+  expect(
+    chainTargets(createZoomTarget(1), createZoomTarget(2))(VIEWPORT)?.zoom
+  ).toBe(14);
 });
 
 test('does not zoom past the maximum', () => {

@@ -107,6 +107,17 @@ export function createRevealTarget(
   };
 }
 
+/** Applies `second` from where `first` would leave the camera. */
+export function chainTargets(
+  first: CameraTarget,
+  second: CameraTarget
+): CameraTarget {
+  return (viewport) => {
+    const camera = first(viewport);
+    return second({ ...viewport, camera: camera ?? viewport.camera }) ?? camera;
+  };
+}
+
 function getScreenRadius(circle: Circle, zoom: number): number {
   return convertRadiusToMeters(circle) / getMetersPerDp(circle.centerLat, zoom);
 }

@@ -4,6 +4,7 @@ import type { Bounds } from '@/core/geo/bounds';
 
 import {
   type CameraTarget,
+  chainTargets,
   createBoundsTarget,
 } from '../../domain/camera-targets';
 import type { Camera, Viewport } from '../../domain/models/viewport';
@@ -30,8 +31,13 @@ export function createViewportStore(): ViewportStore {
   return createStore<ViewportState>((set, get) => ({
     isMoving: false,
 
-    requestCamera(pendingTarget) {
-      set({ pendingTarget });
+    requestCamera(target) {
+      const { pendingTarget } = get();
+      set({
+        pendingTarget: pendingTarget
+          ? chainTargets(pendingTarget, target)
+          : target,
+      });
     },
 
     fitBounds(bounds) {
