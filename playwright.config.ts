@@ -1,4 +1,4 @@
-import { execFileSync } from 'node:child_process';
+import { spawnSync } from 'node:child_process';
 
 import { defineConfig, type Project } from '@playwright/test';
 
@@ -6,7 +6,7 @@ const port = Number(process.env.PREVIEW_PORT ?? 8082);
 const previewDirectory = process.env.PREVIEW_DIRECTORY ?? 'dev/preview/dist';
 const chromiumPath =
   process.env.CHROMIUM_PATH ??
-  execFileSync('which', ['chromium'], { encoding: 'utf8' }).trim();
+  spawnSync('which', ['chromium'], { encoding: 'utf8' }).stdout.trim();
 
 /** `grep` limits a project to the states that carry that tag. */
 function createStateProject(
@@ -35,7 +35,8 @@ export default defineConfig({
     permissions: ['clipboard-read', 'clipboard-write'],
     actionTimeout: 30_000,
     screenshot: 'only-on-failure',
-    launchOptions: { executablePath: chromiumPath },
+    // With no path, Playwright uses its own build, and says how to install it.
+    launchOptions: { executablePath: chromiumPath || undefined },
   },
   webServer: {
     command: `serve --single --no-clipboard --no-compression --listen tcp://127.0.0.1:${port} ${previewDirectory}`,
