@@ -11,6 +11,5 @@ export const storageText = {
     "Your circles and markers couldn't be read. Nothing has been changed. Try again, or restart your phone.",
   'storage.settingsReadFailed':
     "Your settings couldn't be read. Ringmark uses its defaults for now.",
-  'storage.writeFailed':
-    "Couldn't save your changes. Ringmark keeps trying. Check that your phone has free space.",
+  'storage.writeFailed': "Couldn't save. Is your phone full?",
 } as const;
