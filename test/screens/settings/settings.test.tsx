@@ -73,7 +73,9 @@ it('shows a setting that could not be saved', async () => {
 
   await selectOption('ft');
 
-  expect(screen.getByText(/Couldn't save your changes/)).toBeOnTheScreen();
+  expect(
+    screen.getByText("Couldn't save. Is your phone full?")
+  ).toBeOnTheScreen();
 });
 
 it('shows the consent notice and the installed version', async () => {
